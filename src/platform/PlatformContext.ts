@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+import type { PlatformAdapters } from './types';
+
+export const PlatformContext = createContext<PlatformAdapters | null>(null);
+
+export function usePlatform(): PlatformAdapters {
+  const platform = useContext(PlatformContext);
+  if (!platform) {
+    throw new Error('usePlatform requires an enclosing PlatformContext provider.');
+  }
+  return platform;
+}
