@@ -1,0 +1,14 @@
+import type { ConnectivityAdapter } from '../../src/platform/types';
+
+export const connectivity: ConnectivityAdapter = {
+  addListener(listener) {
+    const reportState = () => listener(navigator.onLine);
+    window.addEventListener('online', reportState);
+    window.addEventListener('offline', reportState);
+    reportState();
+    return () => {
+      window.removeEventListener('online', reportState);
+      window.removeEventListener('offline', reportState);
+    };
+  },
+};

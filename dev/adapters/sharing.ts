@@ -1,0 +1,6 @@
+import type { SharingAdapter } from '../../src/platform/types';
+import { saveToDownloads } from './temporaryFiles';
+
+export const sharing: SharingAdapter = {
+  shareFile: async ({ uri, fileName }) => saveToDownloads(uri, fileName),
+};
