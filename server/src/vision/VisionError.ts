@@ -1,9 +1,5 @@
 export type VisionErrorCode =
-  | 'INVALID_IMAGE'
-  | 'IMAGE_TOO_LARGE'
-  | 'NO_FACE'
-  | 'MULTIPLE_FACES'
-  | 'FACE_TOO_SMALL';
+  'INVALID_IMAGE' | 'IMAGE_TOO_LARGE' | 'NO_FACE' | 'MULTIPLE_FACES' | 'FACE_TOO_SMALL';
 
 /** The pipeline rejected its input image. Any other error from the pipeline is a defect. */
 export class VisionError extends Error {

@@ -1,0 +1,58 @@
+// Writes server/models/ from the weights that ship in the model packages.
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { MESH_TRIANGLES_FILE_NAME, MODEL_DIRECTORY } from '../../src/vision/modelFiles.js';
+import { convertGraphModel, type ModelSignature } from './convertGraphModel.js';
+import { getPackageFilePath } from './packageFiles.js';
+
+const HUMAN_MODELS: Record<string, ModelSignature> = {
+  blazeface: {
+    inputShape: [1, 3, 'height', 'width'],
+    outputs: {
+      fineLogits: 'Identity',
+      coarseLogits: 'Identity_1',
+      fineOffsets: 'Identity_2',
+      coarseOffsets: 'Identity_3',
+    },
+  },
+  facemesh: {
+    inputShape: [1, 3, 192, 192],
+    outputs: { coordinates: 'Identity_2', faceProbability: 'Identity_1' },
+  },
+  iris: { inputShape: [1, 3, 64, 64], outputs: { coordinates: 'Identity' } },
+  faceres: {
+    inputShape: [1, 3, 224, 224],
+    outputs: {
+      ageProbabilities: 'age_pred/Softmax',
+      maleProbability: 'gender_pred/Sigmoid',
+      features: 'global_pooling/Mean',
+    },
+  },
+  emotion: { inputShape: [1, 1, 64, 64], outputs: { probabilities: 'Identity' } },
+};
+
+function writeModelFile(fileName: string, content: Uint8Array | string): void {
+  writeFileSync(path.join(MODEL_DIRECTORY, fileName), content);
+}
+
+function readMeshTriangles(): number[][] {
+  const sourcePath = getPackageFilePath('@vladmandic/human/src/face/facemeshcoords.ts');
+  const match = /TRI468: number\[\] = (\[[^\]]+\])/.exec(readFileSync(sourcePath, 'utf8'));
+  if (!match) throw new Error(`${sourcePath} does not define TRI468`);
+  const indices: number[] = JSON.parse(match[1]);
+  return Array.from({ length: indices.length / 3 }, (_, row) =>
+    indices.slice(row * 3, row * 3 + 3),
+  );
+}
+
+mkdirSync(MODEL_DIRECTORY, { recursive: true });
+for (const [name, signature] of Object.entries(HUMAN_MODELS)) {
+  const modelPath = getPackageFilePath(`@vladmandic/human/models/${name}.json`);
+  writeModelFile(`${name}.onnx`, convertGraphModel(modelPath, signature));
+}
+for (const fileName of ['fr_feature.onnx', 'fr_liveness.onnx']) {
+  const modelPath = getPackageFilePath(`faceplugin-face-recognition-js/model/${fileName}`);
+  writeModelFile(fileName, readFileSync(modelPath));
+}
+writeModelFile(MESH_TRIANGLES_FILE_NAME, JSON.stringify(readMeshTriangles()));
+console.log(`Built the models in ${MODEL_DIRECTORY}`);

@@ -1,0 +1,65 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import type { InferenceSession } from 'onnxruntime-node';
+import { MODEL_DIRECTORY } from './modelFiles.js';
+
+// ONNX Runtime reads this variable when it loads, so a static import would come too early.
+process.env.ORT_DISABLE_TELEMETRY = '1';
+const onnxRuntime = await import('onnxruntime-node');
+
+/** The worker pool supplies the parallelism, so each session uses one thread. */
+const SESSION_OPTIONS: InferenceSession.SessionOptions = {
+  intraOpNumThreads: 1,
+  interOpNumThreads: 1,
+};
+
+export interface ImageTensor {
+  data: Float32Array;
+  /** [1, channels, height, width]. */
+  shape: number[];
+}
+
+const sessions = new Map<string, Promise<InferenceSession>>();
+
+/** Runs models/`modelName`.onnx, loading it on first use, and returns its outputs by name. */
+export async function runModel(
+  modelName: string,
+  { data, shape }: ImageTensor,
+): Promise<Record<string, Float32Array>> {
+  const session = await getSession(modelName);
+  const outputs = await session.run({
+    [session.inputNames[0]]: new onnxRuntime.Tensor(data, shape),
+  });
+  return Object.fromEntries(
+    Object.entries(outputs).map(([name, tensor]) => [name, tensor.data as Float32Array]),
+  );
+}
+
+/** Loads every model and runs it once, so that the first request is as fast as later ones. */
+export async function loadModels(): Promise<void> {
+  for (const fileName of await readdir(MODEL_DIRECTORY)) {
+    const { name, ext } = path.parse(fileName);
+    if (ext === '.onnx') await runModel(name, createWarmUpInput(await getSession(name)));
+  }
+}
+
+function getSession(modelName: string): Promise<InferenceSession> {
+  let session = sessions.get(modelName);
+  if (!session) {
+    const modelPath = path.join(MODEL_DIRECTORY, `${modelName}.onnx`);
+    session = onnxRuntime.InferenceSession.create(modelPath, SESSION_OPTIONS);
+    sessions.set(modelName, session);
+  }
+  return session;
+}
+
+function createWarmUpInput({ inputMetadata: [input] }: InferenceSession): ImageTensor {
+  if (!input.isTensor) throw new Error(`Model input ${input.name} is not a tensor`);
+  const [, channelCount, height, width] = input.shape.map(size =>
+    typeof size === 'number' ? size : 256,
+  );
+  return {
+    data: new Float32Array(channelCount * height * width),
+    shape: [1, channelCount, height, width],
+  };
+}
