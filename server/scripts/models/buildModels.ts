@@ -2,6 +2,7 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { MESH_TRIANGLES_FILE_NAME, MODEL_DIRECTORY } from '../../src/vision/modelFiles.js';
+import { buildAttributeModels } from '../attribute-models/buildAttributeModels.js';
 import { convertGraphModel, type ModelSignature } from './convertGraphModel.js';
 import { getPackageFilePath } from './packageFiles.js';
 
@@ -49,6 +50,9 @@ mkdirSync(MODEL_DIRECTORY, { recursive: true });
 for (const [name, signature] of Object.entries(HUMAN_MODELS)) {
   const modelPath = getPackageFilePath(`@vladmandic/human/models/${name}.json`);
   writeModelFile(`${name}.onnx`, convertGraphModel(modelPath, signature));
+}
+for (const [name, model] of Object.entries(buildAttributeModels())) {
+  writeModelFile(`${name}.onnx`, model);
 }
 for (const fileName of ['fr_feature.onnx', 'fr_liveness.onnx']) {
   const modelPath = getPackageFilePath(`faceplugin-face-recognition-js/model/${fileName}`);
