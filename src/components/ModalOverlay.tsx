@@ -1,0 +1,66 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../config/theme';
+
+export interface ModalControlProps {
+  isOpen: boolean;
+  /** The user asked to close it: the backdrop, Cancel or Android's back button. */
+  onClose(): void;
+  /** It has left the screen. iOS can present a picker or another modal only after this. */
+  onClosed?(): void;
+}
+
+interface ModalOverlayProps extends ModalControlProps {
+  justifyContent: 'center' | 'flex-end';
+  children: ReactNode;
+}
+
+export function ModalOverlay({
+  isOpen,
+  onClose,
+  onClosed,
+  justifyContent,
+  children,
+}: ModalOverlayProps) {
+  const insets = useSafeAreaInsets();
+  const wasOpen = useRef(isOpen);
+
+  // Android never calls `onDismiss`, and removes the modal as soon as it is hidden.
+  useEffect(() => {
+    if (Platform.OS === 'android' && wasOpen.current && !isOpen) {
+      onClosed?.();
+    }
+    wasOpen.current = isOpen;
+  }, [isOpen, onClosed]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      visible={isOpen}
+      onRequestClose={onClose}
+      onDismiss={onClosed}
+    >
+      <View
+        style={styles.backdrop}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.content, { justifyContent, paddingTop: insets.top + spacing.md }]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+  content: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,23 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { useServices } from '../services/ServicesContext';
+import type { CachedImageState, ImageVariant } from '../services/storage/createImageCache';
+import { useIsOnline } from './useIsOnline';
+
+/** Loads a server image through the cache. Undefined while loading; retries on reconnection. */
+export function useCachedImage(
+  imageRef: string,
+  variant: ImageVariant,
+): CachedImageState | undefined {
+  const { imageCache } = useServices();
+  const isOnline = useIsOnline();
+  const state = useSyncExternalStore(imageCache.addListener, () =>
+    imageCache.getImageState(imageRef, variant),
+  );
+  const isUnknown = state === undefined;
+
+  useEffect(() => {
+    void imageCache.loadImage(imageRef, variant);
+  }, [imageCache, imageRef, variant, isOnline, isUnknown]);
+
+  return state;
+}

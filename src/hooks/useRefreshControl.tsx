@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { colors } from '../config/theme';
+
+/** A pull-to-refresh control that spins only for a refresh that the user started. */
+export function useRefreshControl(refetch: () => Promise<unknown>) {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    await refetch();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.control}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { AxiosError, isAxiosError } from 'axios';
+import type { Schemas } from '../../types/api';
+
+export type ApiErrorCode = Schemas['ErrorCode'] | 'TIMEOUT' | 'NETWORK_ERROR';
+
+/** A serialisable description of a failed request. */
+export interface ApiError extends Omit<Schemas['ErrorBody'], 'errorCode' | 'message'> {
+  errorCode: ApiErrorCode;
+  retryAfterSeconds?: number;
+}
+
+const RETRYABLE_ERROR_CODES: ApiErrorCode[] = [
+  'TIMEOUT',
+  'NETWORK_ERROR',
+  'SERVER_BUSY',
+  'INTERNAL_ERROR',
+];
+
+function isApiError(error: unknown): error is ApiError {
+  return typeof error === 'object' && error !== null && 'errorCode' in error;
+}
+
+export function toApiError(error: unknown): ApiError {
+  if (isApiError(error)) {
+    return error;
+  }
+  if (!isAxiosError(error)) {
+    return { errorCode: 'INTERNAL_ERROR' };
+  }
+  if (!error.response) {
+    const isTimeout = error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT;
+    return { errorCode: isTimeout ? 'TIMEOUT' : 'NETWORK_ERROR' };
+  }
+  return {
+    ...toApiError(error.response.data),
+    retryAfterSeconds: Number(error.response.headers['retry-after']) || undefined,
+  };
+}
+
+/** Whether sending the same request again can succeed. False when there is no error. */
+export function isRetryableError(error: unknown): boolean {
+  return Boolean(error) && RETRYABLE_ERROR_CODES.includes(toApiError(error).errorCode);
+}

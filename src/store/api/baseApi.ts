@@ -1,0 +1,45 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { AxiosRequestConfig } from 'axios';
+import { toApiError, type ApiError } from '../../services/api/apiError';
+import { createFormData, type MultipartBody } from '../../services/api/createFormData';
+import type { Services } from '../../services/ServicesContext';
+
+interface ApiRequest extends Pick<AxiosRequestConfig, 'url' | 'method' | 'params' | 'data'> {
+  multipart?: MultipartBody;
+  idempotencyKey?: string;
+}
+
+const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
+  { multipart, idempotencyKey, ...config },
+  { extra, signal },
+) => {
+  const { apiClient, platform } = extra as Services;
+  try {
+    const { data } = await apiClient.request<unknown>({
+      ...config,
+      ...(multipart && { data: await createFormData(platform.files, multipart) }),
+      headers: {
+        ...(multipart && { 'Content-Type': 'multipart/form-data' }),
+        ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+      },
+      signal,
+    });
+    return { data: data ?? null };
+  } catch (error) {
+    return { error: toApiError(error) };
+  }
+};
+
+/** Paging options for every list route. */
+export const cursorPaging = {
+  initialPageParam: null,
+  getNextPageParam: (lastPage: { nextCursor: string | null }) => lastPage.nextCursor,
+};
+
+/** Each resource adds its endpoints with `injectEndpoints`. */
+export const baseApi = createApi({
+  baseQuery: sendRequest,
+  tagTypes: ['People', 'Person', 'Stats', 'Operations', 'Operation'],
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
