@@ -1,0 +1,3 @@
+export { createAxiosAdapter } from './axiosAdapter';
+export type { FakeAccount } from './FakeAccount';
+export { FakeApi } from './FakeApi';

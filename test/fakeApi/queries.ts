@@ -1,0 +1,27 @@
+type Query = Record<string, string>;
+
+export function normalizeText(text: unknown = ''): string {
+  return String(text).trim().normalize('NFC').toLowerCase();
+}
+
+export function getPage<Item>(items: Item[], { cursor = '0', limit = '50' }: Query) {
+  const endIndex = Number(cursor) + Number(limit);
+  return {
+    items: items.slice(Number(cursor), endIndex),
+    nextCursor: endIndex < items.length ? String(endIndex) : null,
+  };
+}
+
+export function isInInterval({ createdAt }: { createdAt: string }, { from, to }: Query): boolean {
+  const time = Date.parse(createdAt);
+  return (!from || time >= Date.parse(from)) && (!to || time < Date.parse(to));
+}
+
+export function compareNewestFirst<Item extends { id: string; createdAt: string }>(
+  first: Item,
+  second: Item,
+): number {
+  return (
+    Date.parse(second.createdAt) - Date.parse(first.createdAt) || second.id.localeCompare(first.id)
+  );
+}
