@@ -71,6 +71,8 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'off',
       // A jest.mock factory is hoisted above the imports, so it has to call require.
       '@typescript-eslint/no-require-imports': 'off',
+      // Playwright requires a destructuring pattern, even in a fixture with no dependencies.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
 

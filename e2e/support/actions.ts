@@ -1,0 +1,28 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export async function signIn(
+  page: Page,
+  { email, password }: { email: string; password: string },
+): Promise<void> {
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await getButton(page, 'Sign in').click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+}
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Presses `galleryButton` and picks `photo` in the gallery that it opens. */
+export async function chooseGalleryPhoto(galleryButton: Locator, photo: Buffer): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    galleryButton.page().waitForEvent('filechooser'),
+    galleryButton.click(),
+  ]);
+  await fileChooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: photo });
+}
