@@ -5,6 +5,7 @@ import { MESH_TRIANGLES_FILE_NAME, MODEL_DIRECTORY } from '../../src/vision/mode
 import { buildAttributeModels } from '../attribute-models/buildAttributeModels.js';
 import { convertGraphModel, type ModelSignature } from './convertGraphModel.js';
 import { getPackageFilePath } from './packageFiles.js';
+import { replacePRelu } from './replacePRelu.js';
 
 const HUMAN_MODELS: Record<string, ModelSignature> = {
   blazeface: {
@@ -36,6 +37,10 @@ function writeModelFile(fileName: string, content: Uint8Array | string): void {
   writeFileSync(path.join(MODEL_DIRECTORY, fileName), content);
 }
 
+function writeModel(name: string, encodedModel: Uint8Array): void {
+  writeModelFile(`${name}.onnx`, replacePRelu(encodedModel));
+}
+
 function readMeshTriangles(): number[][] {
   const sourcePath = getPackageFilePath('@vladmandic/human/src/face/facemeshcoords.ts');
   const match = /TRI468: number\[\] = (\[[^\]]+\])/.exec(readFileSync(sourcePath, 'utf8'));
@@ -49,14 +54,14 @@ function readMeshTriangles(): number[][] {
 mkdirSync(MODEL_DIRECTORY, { recursive: true });
 for (const [name, signature] of Object.entries(HUMAN_MODELS)) {
   const modelPath = getPackageFilePath(`@vladmandic/human/models/${name}.json`);
-  writeModelFile(`${name}.onnx`, convertGraphModel(modelPath, signature));
+  writeModel(name, convertGraphModel(modelPath, signature));
 }
 for (const [name, model] of Object.entries(buildAttributeModels())) {
-  writeModelFile(`${name}.onnx`, model);
+  writeModel(name, model);
 }
-for (const fileName of ['fr_feature.onnx', 'fr_liveness.onnx']) {
-  const modelPath = getPackageFilePath(`faceplugin-face-recognition-js/model/${fileName}`);
-  writeModelFile(fileName, readFileSync(modelPath));
+for (const name of ['fr_feature', 'fr_liveness']) {
+  const modelPath = getPackageFilePath(`faceplugin-face-recognition-js/model/${name}.onnx`);
+  writeModel(name, readFileSync(modelPath));
 }
 writeModelFile(MESH_TRIANGLES_FILE_NAME, JSON.stringify(readMeshTriangles()));
 console.log(`Built the models in ${MODEL_DIRECTORY}`);

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { GraphBuilder, type Shape } from './GraphBuilder.js';
 import {
   addChannelConstant,
+  addChannelPadding,
   addConvolution,
   addDense,
   addGlobalAveragePool,
@@ -39,9 +40,14 @@ export function convertGraphModel(modelPath: string, signature: ModelSignature):
   const convertedTensors = new Map<string, string>();
   const graph = new GraphBuilder();
 
-  function getTensor(nodeName: string): string {
+  function getNode(nodeName: string): TensorflowNode {
     const node = nodes.get(nodeName);
     if (!node) throw new Error(`${modelPath} has no node named ${nodeName}`);
+    return node;
+  }
+
+  function getTensor(nodeName: string): string {
+    const node = getNode(nodeName);
     const tensor = convertedTensors.get(nodeName) ?? addFusedActivation(node, convertNode(node));
     convertedTensors.set(nodeName, tensor);
     return tensor;
@@ -74,10 +80,16 @@ export function convertGraphModel(modelPath: string, signature: ModelSignature):
         });
       case 'Mean':
         return addGlobalAveragePool(graph, getTensor(input[0]));
-      case 'Pad': {
-        const [, , top, bottom, left, right, before, after] = getWeight(input[1]).values;
-        const pads = graph.addIntegerConstant([0, before, top, left, 0, after, bottom, right]);
-        return graph.addNode('Pad', [getTensor(input[0]), pads]);
+      case 'Pad':
+        // Every Pad in these models doubles the channel count. Its last value is the number added.
+        return addChannelPadding(graph, getTensor(input[0]), getWeight(input[1]).values[7]);
+      case 'Maximum': {
+        // Maximum(Minimum(x, max), min) is one Clip, which ONNX Runtime fuses with a convolution.
+        const [source, max] = getNode(input[0]).input;
+        const limits = [input[1], max].map(name =>
+          graph.addFloatConstant(getWeight(name).values, []),
+        );
+        return graph.addNode('Clip', [getTensor(source), ...limits]);
       }
       case 'Reshape': {
         const nhwc = graph.addNode('Transpose', [getTensor(input[0])], { perm: [0, 2, 3, 1] });
@@ -107,8 +119,6 @@ export function convertGraphModel(modelPath: string, signature: ModelSignature):
 const ELEMENTWISE_OPERATORS: Partial<Record<string, string>> = {
   Add: 'Add',
   AddV2: 'Add',
-  Maximum: 'Max',
-  Minimum: 'Min',
   Mul: 'Mul',
   Prelu: 'PRelu',
   Relu: 'Relu',

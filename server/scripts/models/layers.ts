@@ -34,6 +34,20 @@ export function addConvolution(graph: GraphBuilder, input: string, options: Conv
   });
 }
 
+/**
+ * Appends `channelCount` zero channels to a tensor of `channelCount` channels. It is a convolution
+ * because a Pad makes ONNX Runtime leave its vectorised tensor layout for the rest of the block.
+ */
+export function addChannelPadding(graph: GraphBuilder, input: string, channelCount: number) {
+  const outputCount = 2 * channelCount;
+  const values = new Float32Array(channelCount * outputCount);
+  for (let channel = 0; channel < channelCount; channel++)
+    values[channel * outputCount + channel] = 1;
+  return addConvolution(graph, input, {
+    filter: { values, shape: [1, 1, channelCount, outputCount] },
+  });
+}
+
 export function addMaxPool(
   graph: GraphBuilder,
   input: string,
