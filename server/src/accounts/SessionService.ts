@@ -1,0 +1,44 @@
+import { hash, randomBytes } from 'node:crypto';
+import type { SessionRepository, SessionRow } from './SessionRepository.js';
+
+const IDLE_TIMEOUT_MS = 30 * 24 * 60 * 60 * 1000;
+
+/** `lastUsedAt` is written at most this often, so that most requests write nothing. */
+const TOUCH_INTERVAL_MS = 60 * 60 * 1000;
+
+export type Session = Pick<SessionRow, 'ownerId' | 'tokenHash'>;
+
+const hashToken = (token: string) => hash('sha256', token);
+const getIdleCutoff = () => new Date(Date.now() - IDLE_TIMEOUT_MS);
+
+export class SessionService {
+  constructor(private readonly sessionRepository: SessionRepository) {}
+
+  /** Returns the token. Only its hash is stored. */
+  createSession(ownerId: string): string {
+    const token = randomBytes(32).toString('base64url');
+    this.sessionRepository.insertSession(ownerId, hashToken(token));
+    return token;
+  }
+
+  /** Finds the token's unexpired session and restarts its idle timeout. */
+  resumeSession(token: string): Session | undefined {
+    const session = this.sessionRepository.findSession(hashToken(token), getIdleCutoff());
+    if (session && Date.now() - session.lastUsedAt.getTime() > TOUCH_INTERVAL_MS) {
+      this.sessionRepository.touchSession(session.ownerId, session.tokenHash);
+    }
+    return session;
+  }
+
+  revokeSession({ ownerId, tokenHash }: Session): void {
+    this.sessionRepository.deleteSession(ownerId, tokenHash);
+  }
+
+  revokeAllSessions(ownerId: string): void {
+    this.sessionRepository.deleteAllSessions(ownerId);
+  }
+
+  deleteExpiredSessions(): void {
+    this.sessionRepository.deleteIdleSessions(getIdleCutoff());
+  }
+}

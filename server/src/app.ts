@@ -1,0 +1,66 @@
+import { fileURLToPath } from 'node:url';
+import express, { type Express, type RequestHandler } from 'express';
+import { middleware as createValidator } from 'express-openapi-validator';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+import { createAccountRoutes } from './accounts/routes.js';
+import { createSessionResolver, hasSession } from './http/authentication.js';
+import { handleError } from './http/errorHandler.js';
+import { createRequestLogger } from './http/requestLogger.js';
+import { UPLOAD_LIMITS } from './http/uploads.js';
+import { createImageRoutes } from './images/routes.js';
+import { createCheckRoutes } from './operations/checkRoutes.js';
+import { createHistoryRoutes } from './operations/historyRoutes.js';
+import { createPeopleRoutes } from './people/routes.js';
+import type { Services } from './services.js';
+
+export const OPENAPI_PATH = fileURLToPath(new URL('../openapi.yaml', import.meta.url));
+
+interface AppOptions {
+  logger: Logger;
+  /** The value of Express's `trust proxy` setting: a hop count or a list of addresses. */
+  trustProxy?: number | string;
+  validateResponses?: boolean;
+}
+
+/** Keeps photos and results out of proxies and of the phone's HTTP cache. */
+const disableCaching: RequestHandler = (_request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};
+
+export function createApp(services: Services, options: AppOptions): Express {
+  const app = express();
+  app.set('trust proxy', options.trustProxy ?? false);
+  app.set('etag', false);
+
+  app.use(
+    createRequestLogger(options.logger),
+    helmet(),
+    disableCaching,
+    createSessionResolver(services.sessions),
+    express.json({ limit: '16kb' }),
+    createValidator({
+      apiSpec: OPENAPI_PATH,
+      // Multipart fields arrive as text, and a repeated field with one value is not an array.
+      validateRequests: { coerceTypes: 'array', allowUnknownQueryParameters: true },
+      validateResponses: options.validateResponses,
+      validateSecurity: { handlers: { sessionToken: hasSession } },
+      fileUploader: { limits: UPLOAD_LIMITS },
+    }),
+  );
+
+  // The server listens only after the database and the models are ready.
+  app.get('/health', (_request, response) => {
+    response.json({ status: 'ok' });
+  });
+  app.use(
+    createAccountRoutes(services),
+    createPeopleRoutes(services),
+    createImageRoutes(services),
+    createCheckRoutes(services),
+    createHistoryRoutes(services),
+  );
+  app.use(handleError);
+  return app;
+}

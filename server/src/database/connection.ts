@@ -1,0 +1,27 @@
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import Sqlite from 'better-sqlite3';
+import { drizzle } from 'drizzle-orm/better-sqlite3';
+import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+export type Database = ReturnType<typeof openDatabase>;
+
+export function getDatabasePath(dataDirectory: string): string {
+  return join(dataDirectory, 'likeness.sqlite');
+}
+
+export function openDatabase(dataDirectory: string) {
+  const connection = new Sqlite(getDatabasePath(dataDirectory));
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('secure_delete = ON');
+  const database = drizzle(connection);
+
+  // With foreign keys on, a migration that rebuilds a table would cascade-delete its child rows.
+  connection.pragma('foreign_keys = OFF');
+  migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+  connection.pragma('foreign_keys = ON');
+  return database;
+}

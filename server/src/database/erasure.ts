@@ -1,0 +1,30 @@
+import type { Database } from './connection.js';
+import { vacuumRequests } from './schema.js';
+
+/**
+ * Runs `deleteRows` in a transaction and removes the deleted bytes from disk. `secure_delete`
+ * zeroes them in the database file; the checkpoint discards the older page copies in the WAL.
+ */
+export function eraseRows<Result>(database: Database, deleteRows: () => Result): Result {
+  const result = database.transaction(deleteRows);
+  truncateWal(database);
+  return result;
+}
+
+/** Page splits leave copies of index keys, such as names and emails, that only VACUUM removes. */
+export function requestVacuum(database: Database): void {
+  database.insert(vacuumRequests).values({ requestedAt: new Date() }).run();
+}
+
+/** VACUUM rewrites the file and blocks other queries, so requests are batched. */
+export function runRequestedVacuum(database: Database): void {
+  if (database.select().from(vacuumRequests).get()) {
+    database.$client.exec('VACUUM');
+    database.delete(vacuumRequests).run();
+  }
+  truncateWal(database);
+}
+
+function truncateWal(database: Database): void {
+  database.$client.pragma('wal_checkpoint(TRUNCATE)');
+}

@@ -1,0 +1,62 @@
+import { extname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import workerpool from 'workerpool';
+import { ApiError } from '../http/ApiError.js';
+import type { VisionError } from '../vision/VisionError.js';
+import { TaskQueue } from './TaskQueue.js';
+import type { WorkerTasks } from './worker.js';
+
+// The extension is .ts under tsx and .js in the build.
+const WORKER_PATH = fileURLToPath(new URL(`worker${extname(import.meta.url)}`, import.meta.url));
+
+/** A worker that spends this long on one task is terminated and replaced. */
+const TASK_TIMEOUT_MS = 60_000;
+
+/** Runs the CPU-bound tasks of worker.ts in child processes, and replaces a process that dies. */
+export class WorkerPool {
+  private readonly pool: workerpool.Pool;
+
+  constructor(readonly workerCount: number) {
+    this.pool = workerpool.pool(WORKER_PATH, {
+      // Ending a worker thread during an ONNX Runtime call would abort the whole server.
+      workerType: 'process',
+      minWorkers: workerCount,
+      maxWorkers: workerCount,
+      queueStrategy: new TaskQueue(workerCount),
+      forkOpts: {
+        serialization: 'advanced',
+        execArgv: process.execArgv,
+        // A signal to the server's process group must not end the workers before requests drain.
+        // They exit when their IPC channel closes.
+        detached: true,
+      },
+    });
+  }
+
+  /** Resolves once every worker has loaded the models. The pool must be idle. */
+  getProcessIds(): Promise<number[]> {
+    return Promise.all(
+      Array.from({ length: this.workerCount }, () => this.runTask('getProcessId')),
+    );
+  }
+
+  async runTask<Name extends keyof WorkerTasks>(
+    taskName: Name,
+    ...parameters: Parameters<WorkerTasks[Name]>
+  ): Promise<Awaited<ReturnType<WorkerTasks[Name]>>> {
+    try {
+      return await this.pool.exec<WorkerTasks[Name]>(taskName, parameters).timeout(TASK_TIMEOUT_MS);
+    } catch (error) {
+      throw isVisionError(error) ? new ApiError(error.errorCode, error.message) : error;
+    }
+  }
+
+  async terminate(): Promise<void> {
+    await this.pool.terminate();
+  }
+}
+
+/** An error keeps its properties across the process boundary, and loses its class. */
+function isVisionError(error: unknown): error is VisionError {
+  return error instanceof Error && error.name === 'VisionError';
+}
