@@ -16,14 +16,16 @@ interface SheetPanelProps {
 }
 
 export function BottomSheet({
-  isOpen,
-  onClose,
-  onClosed,
-  ...panelProps
+  title,
+  isFullHeight,
+  children,
+  ...modalProps
 }: ModalControlProps & SheetPanelProps) {
   return (
-    <ModalOverlay isOpen={isOpen} onClose={onClose} onClosed={onClosed} justifyContent="flex-end">
-      <SheetPanel {...panelProps} />
+    <ModalOverlay {...modalProps} justifyContent="flex-end">
+      <SheetPanel title={title} isFullHeight={isFullHeight}>
+        {children}
+      </SheetPanel>
     </ModalOverlay>
   );
 }

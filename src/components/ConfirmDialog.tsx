@@ -22,14 +22,8 @@ export function ConfirmDialog({
   children,
   ...dialogProps
 }: ConfirmDialogProps) {
-  function closeUnlessLoading() {
-    if (!isLoading) {
-      onClose();
-    }
-  }
-
   return (
-    <CenteredDialog {...dialogProps} onClose={closeUnlessLoading}>
+    <CenteredDialog {...dialogProps} isBusy={isLoading} onClose={onClose}>
       {children}
       <RequestErrorNotice error={error} />
       <ButtonRow>

@@ -5,6 +5,10 @@ import { colors, spacing } from '../config/theme';
 
 export interface ModalControlProps {
   isOpen: boolean;
+  /** Ignores requests to close, while a request that it started is running. */
+  isBusy?: boolean;
+  /** It is on the screen. Android opens the keyboard only for an input focused after this. */
+  onOpened?(): void;
   /** The user asked to close it: the backdrop, Cancel or Android's back button. */
   onClose(): void;
   /** It has left the screen. iOS can present a picker or another modal only after this. */
@@ -18,6 +22,8 @@ interface ModalOverlayProps extends ModalControlProps {
 
 export function ModalOverlay({
   isOpen,
+  isBusy,
+  onOpened,
   onClose,
   onClosed,
   justifyContent,
@@ -34,6 +40,12 @@ export function ModalOverlay({
     wasOpen.current = isOpen;
   }, [isOpen, onClosed]);
 
+  function requestClose() {
+    if (!isBusy) {
+      onClose();
+    }
+  }
+
   return (
     <Modal
       transparent
@@ -41,17 +53,18 @@ export function ModalOverlay({
       navigationBarTranslucent
       animationType="fade"
       visible={isOpen}
-      onRequestClose={onClose}
+      onShow={onOpened}
+      onRequestClose={requestClose}
       onDismiss={onClosed}
     >
       <View
         style={styles.backdrop}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={requestClose}
       />
       <KeyboardAvoidingView
         behavior="padding"
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={requestClose}
         style={[styles.content, { justifyContent, paddingTop: insets.top + spacing.md }]}
       >
         {children}

@@ -1,33 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../config/theme';
-import { RequestErrorNotice } from './Notice';
-import { ServerButton } from './ServerButton';
+import { RetryNotice, type RetryNoticeProps } from './RetryNotice';
 import { Spinner } from './Spinner';
 
-interface PagingFooterProps {
-  isLoading: boolean;
-  error: unknown;
-  onRetry(): void;
-}
-
 /** The end of a paged list: progress for the next page, or its error with Retry. */
-export function PagingFooter({ isLoading, error, onRetry }: PagingFooterProps) {
-  if (isLoading) {
-    return (
-      <View style={styles.footer}>
-        <Spinner />
-      </View>
-    );
-  }
-  if (!error) {
-    return null;
-  }
+export function PagingFooter({
+  isLoading,
+  ...noticeProps
+}: RetryNoticeProps & { isLoading: boolean }) {
   return (
-    <View style={styles.footer}>
-      <RequestErrorNotice error={error} />
-      <ServerButton variant="secondary" label="Retry" icon="rotate-cw" onPress={onRetry} />
-    </View>
+    <View style={styles.footer}>{isLoading ? <Spinner /> : <RetryNotice {...noticeProps} />}</View>
   );
 }
 
-const styles = StyleSheet.create({ footer: { gap: spacing.sm, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({ footer: { paddingTop: spacing.md } });

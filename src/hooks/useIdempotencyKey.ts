@@ -13,7 +13,7 @@ export function useIdempotencyKey() {
     Request extends object,
     Result extends { error?: unknown },
   >(
-    triggerMutation: (request: NoInfer<Request> & { idempotencyKey: string }) => Promise<Result>,
+    triggerMutation: (request: NoInfer<Request & { idempotencyKey: string }>) => Promise<Result>,
     request: Request,
   ): Promise<Result> {
     const signature = JSON.stringify(request);

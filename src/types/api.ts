@@ -5,6 +5,7 @@ export type Schemas = components['schemas'];
 export type Account = Schemas['Account'];
 export type Box = Schemas['Box'];
 export type CompletedOperation = Schemas['CompletedOperation'];
+export type FaceImage = Schemas['FaceImage'];
 export type ImageSize = Schemas['ImageSize'];
 export type Operation = Schemas['Operation'];
 export type OperationType = Schemas['OperationType'];

@@ -19,6 +19,8 @@ interface PhotoParams {
 
 export type PhotoRouteName = 'AddFace' | 'Verify' | 'Recognize' | 'Analyze';
 
+export type PhotoRoutes = Record<PhotoRouteName, PhotoParams>;
+
 export type StackRoutes = {
   SignIn: undefined;
   Register: undefined;

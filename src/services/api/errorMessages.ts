@@ -1,6 +1,6 @@
 import { MAX_FACES_PER_PERSON } from '../../config/limits';
 import { formatCount } from '../../utils/formatCount';
-import { toApiError, type ApiErrorCode } from './apiError';
+import { toApiError, type ApiError, type ApiErrorCode } from './apiError';
 
 export interface ErrorMessage {
   title: string;
@@ -64,6 +64,14 @@ export function getErrorMessage(error: unknown): ErrorMessage {
     return { ...message, advice: `Try again in ${formatDuration(retryAfterSeconds)}.` };
   }
   return message;
+}
+
+/** On enrolment, a photo with no face and a photo with several break the same rule. */
+export function getEnrollmentErrorMessage(error: ApiError): ErrorMessage {
+  const { title, advice } = getErrorMessage(error);
+  return error.errorCode === 'NO_FACE'
+    ? { title: ERROR_MESSAGES.MULTIPLE_FACES.title, advice: `${title}. ${advice}` }
+    : { title, advice };
 }
 
 function formatDuration(seconds: number): string {

@@ -32,7 +32,6 @@ export const {
   useLogInMutation,
   useRequestPasswordResetMutation,
   useConfirmPasswordResetMutation,
-  useGetAccountQuery,
   useUpdateAccountMutation,
   useDeleteAccountMutation,
 } = accountApi;

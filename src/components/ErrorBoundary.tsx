@@ -1,0 +1,31 @@
+import { Component, type ReactNode } from 'react';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+/** Replaces a crashed screen. Restarting remounts the navigator and keeps the session. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override render() {
+    if (!this.state.hasError) {
+      return this.props.children;
+    }
+    return (
+      <EmptyState
+        icon="triangle-alert"
+        title="Something went wrong"
+        message="Likeness couldn’t show that screen. Your people and history are safe."
+      >
+        <Button
+          label="Start again"
+          icon="rotate-cw"
+          onPress={() => this.setState({ hasError: false })}
+        />
+      </EmptyState>
+    );
+  }
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import type { LocalImage } from '../platform/types';
+import { toApiError, type ApiErrorCode } from '../services/api/apiError';
+import { useAddFaceMutation } from '../store/api/peopleApi';
+import type { Box, ImageSize, Schemas } from '../types/api';
+import { useDeferredAction } from './useDeferredAction';
+import { useDisclosure } from './useDisclosure';
+import { useIdempotencyKey } from './useIdempotencyKey';
+
+interface CandidateFace {
+  photo: LocalImage;
+  imageSize: ImageSize;
+  box: Box;
+}
+
+export interface FaceConflict extends CandidateFace {
+  errorCode: ApiErrorCode;
+  person: Schemas['ConflictingPerson'];
+}
+
+/** Saves a face for a person, and opens a dialog when the server doubts whose face it is. */
+export function useFaceEnrollment(personId: string, onSaved: () => void) {
+  const [addFace, mutation] = useAddFaceMutation();
+  const sendIdempotently = useIdempotencyKey();
+  const [hasConsent, setHasConsent] = useState(false);
+  const [conflict, setConflict] = useState<FaceConflict>();
+  const conflictDialog = useDisclosure();
+  const { closeThenRun, runDeferredAction } = useDeferredAction(conflictDialog.close);
+  const requestError = mutation.error && toApiError(mutation.error);
+  const saveError = requestError?.person ? undefined : requestError;
+
+  function sendFace({ photo }: CandidateFace, overrideWarnings: boolean) {
+    return sendIdempotently(addFace, {
+      personId,
+      imageUri: photo.uri,
+      consent: hasConsent,
+      overrideWarnings,
+    });
+  }
+
+  async function saveFace(candidate: CandidateFace) {
+    const { error } = await sendFace(candidate, false);
+    if (!error) {
+      onSaved();
+      return;
+    }
+    const { errorCode, person } = toApiError(error);
+    if (person) {
+      setConflict({ ...candidate, errorCode, person });
+      conflictDialog.open();
+    }
+  }
+
+  async function saveDespiteConflict(candidate: CandidateFace) {
+    const { error } = await sendFace(candidate, true);
+    if (!error) {
+      closeThenRun(onSaved);
+    }
+  }
+
+  return {
+    hasConsent,
+    setHasConsent,
+    saveFace,
+    isSaving: mutation.isLoading || mutation.isSuccess,
+    saveError,
+    clearSaveError: mutation.reset,
+    conflictDialogProps: conflict && {
+      conflict,
+      isOpen: conflictDialog.isOpen,
+      onClose: conflictDialog.close,
+      onClosed: runDeferredAction,
+      onConfirm: () => saveDespiteConflict(conflict),
+      isLoading: mutation.isLoading,
+      error: saveError,
+    },
+  };
+}
