@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { AppText } from '../AppText';
+import { Spinner } from '../Spinner';
+import type { Prompt } from './prompts';
+
+/** The current instruction. The screen reader speaks it each time it changes. */
+export function CameraPrompt({ title, advice, isBusy }: Prompt) {
+  useAnnouncement(`${title}. ${advice}`);
+  return (
+    <View accessible style={styles.prompt}>
+      <View style={styles.titleRow}>
+        {isBusy && <Spinner />}
+        <AppText variant="title" isCentered style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      <AppText variant="detail" tone="secondary" isCentered>
+        {advice}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: spacing.xs },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { useAccount } from '../../hooks/useAccount';
+import type { CameraFacing } from '../../platform/types';
+import type { EyeRatios } from '../../services/tracking/winkRule';
+import { formatEar, getEyeStateLabel } from '../../utils/formatFigures';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { ProgressBar } from '../ProgressBar';
+
+/** The eye aspect ratio of a wide-open eye. */
+const FULL_SCALE_EAR = 0.4;
+
+/** Each meter is on the side where the preview shows that eye. */
+export function EyeMeters({ ratios, facing }: { ratios: EyeRatios | null; facing: CameraFacing }) {
+  return (
+    <View style={[styles.row, facing === 'back' && styles.reversed]}>
+      <EyeMeter label="Left eye" ear={ratios?.earLeft} />
+      <EyeMeter label="Right eye" ear={ratios?.earRight} />
+    </View>
+  );
+}
+
+function EyeMeter({ label, ear }: { label: string; ear?: number }) {
+  const { thresholds } = useAccount();
+  const hasValue = ear !== undefined;
+  return (
+    <Card accessible style={styles.meter}>
+      <View style={styles.labels}>
+        <AppText variant="caption" tone="secondary">
+          {label}
+        </AppText>
+        {hasValue && <AppText variant="caption">{getEyeStateLabel(ear, thresholds)}</AppText>}
+      </View>
+      <AppText variant="display" tone={hasValue ? 'primary' : 'tertiary'} isTabular>
+        {hasValue ? formatEar(ear, thresholds) : '–'}
+      </AppText>
+      <ProgressBar fraction={Math.min(1, (ear ?? 0) / FULL_SCALE_EAR)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  reversed: { flexDirection: 'row-reverse' },
+  meter: { flex: 1, gap: spacing.xs },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

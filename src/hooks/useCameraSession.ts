@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import type { CameraFacing, CameraHandle } from '../platform/types';
+import { useCameraPermission } from './useCameraPermission';
+import { useIsForeground } from './useIsForeground';
+
+export type CameraSession = ReturnType<typeof useCameraSession>;
+
+/** The camera of one screen. It runs only while that screen is focused and in the foreground. */
+export function useCameraSession(initialFacing: CameraFacing) {
+  const isFocused = useIsFocused();
+  const isActive = useIsForeground() && isFocused;
+  const permission = useCameraPermission(isActive);
+  const [facing, setFacing] = useState(initialFacing);
+  const [status, setStatus] = useState<'starting' | 'running' | 'failed'>('starting');
+  const [handle, attachHandle] = useState<CameraHandle | null>(null);
+
+  if (!isActive && status !== 'starting') {
+    setStatus('starting');
+  }
+
+  return {
+    permission,
+    facing,
+    isActive,
+    status,
+    /** Null unless the camera is running. */
+    handle: status === 'running' ? handle : null,
+    attachHandle,
+    reportStarted: useCallback(() => setStatus('running'), []),
+    reportFailure: useCallback(() => setStatus('failed'), []),
+    restartCamera: () => setStatus('starting'),
+    switchFacing() {
+      setFacing(facing === 'front' ? 'back' : 'front');
+      setStatus('starting');
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { CameraLayout } from '../components/camera/CameraLayout';
+import { WinkOverlay } from '../components/camera/WinkOverlay';
+import { useCameraSession } from '../hooks/useCameraSession';
+
+export function WinkScreen() {
+  const camera = useCameraSession('front');
+  return (
+    <CameraLayout
+      title="Wink"
+      camera={camera}
+      hasFrameOutput
+      permissionRationale="Likeness needs the live camera to see a wink as it happens."
+    >
+      <WinkOverlay camera={camera} />
+    </CameraLayout>
+  );
+}

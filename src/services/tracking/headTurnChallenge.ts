@@ -1,0 +1,95 @@
+import type { Side, Thresholds } from '../../types/api';
+
+export const TURN_COUNT = 3;
+/** Turn, centre, turn, centre, turn. */
+const CHALLENGE_FRAME_COUNT = 2 * TURN_COUNT - 1;
+/**
+ * The server measures offsets from the frontal photo, and the app from the frames before it. The
+ * app's limits are stricter by this margin, so that the server accepts every frame that it selects.
+ */
+const NOSE_OFFSET_MARGIN = 0.03;
+/** A head that only passes through the centre would continue into a turn before its prompt. */
+const CENTER_HOLD_MS = 200;
+
+export type TurnThresholds = Pick<Thresholds, 'minTurnNoseOffset' | 'maxCenterNoseOffset'>;
+export type HeadPose = Side | 'center';
+
+export interface PoseSample {
+  uri: string;
+  capturedAt: number;
+  /** `noseOffsetRatio` minus the frontal frame's; positive towards the subject's own left. */
+  noseOffset: number;
+}
+
+export interface Challenge {
+  status: 'running' | 'completed' | 'failed';
+  directions: Side[];
+  /** Replaces `directions` after the first wrong turn, and is null from then on. */
+  restartDirections: Side[] | null;
+  expectedPose: HeadPose;
+  frameUris: string[];
+  centeredSince: number | null;
+  /** How much of the expected turn has been made, from 0 to 1. */
+  turnFraction: number;
+}
+
+export function pickRandomDirections(): Side[] {
+  return Array.from({ length: TURN_COUNT }, () => (Math.random() < 0.5 ? 'left' : 'right'));
+}
+
+export function createChallenge(directions: Side[], restartDirections: Side[] | null): Challenge {
+  return expectNextTurn({ status: 'running', directions, restartDirections, frameUris: [] });
+}
+
+export function countCompletedTurns({ frameUris }: Pick<Challenge, 'frameUris'>): number {
+  return Math.ceil(frameUris.length / 2);
+}
+
+export function advanceChallenge(
+  challenge: Challenge,
+  sample: PoseSample,
+  { minTurnNoseOffset, maxCenterNoseOffset }: TurnThresholds,
+): Challenge {
+  return challenge.expectedPose === 'center'
+    ? advanceCenterStep(challenge, sample, maxCenterNoseOffset - NOSE_OFFSET_MARGIN)
+    : advanceTurnStep(challenge, sample, minTurnNoseOffset + NOSE_OFFSET_MARGIN);
+}
+
+function expectNextTurn(
+  challenge: Omit<Challenge, 'expectedPose' | 'centeredSince' | 'turnFraction'>,
+): Challenge {
+  const expectedPose = challenge.directions[countCompletedTurns(challenge)] ?? 'center';
+  return { ...challenge, expectedPose, centeredSince: null, turnFraction: 0 };
+}
+
+function advanceTurnStep(challenge: Challenge, sample: PoseSample, minOffset: number): Challenge {
+  const offset = challenge.expectedPose === 'left' ? sample.noseOffset : -sample.noseOffset;
+  if (offset <= -minOffset) {
+    return challenge.restartDirections
+      ? { ...createChallenge(challenge.restartDirections, null), expectedPose: 'center' }
+      : { ...challenge, status: 'failed' };
+  }
+  if (offset < minOffset) {
+    return { ...challenge, turnFraction: Math.max(0, offset / minOffset) };
+  }
+  const frameUris = [...challenge.frameUris, sample.uri];
+  const status = frameUris.length === CHALLENGE_FRAME_COUNT ? 'completed' : 'running';
+  return { ...challenge, status, frameUris, expectedPose: 'center', turnFraction: 0 };
+}
+
+function advanceCenterStep(challenge: Challenge, sample: PoseSample, maxOffset: number): Challenge {
+  if (Math.abs(sample.noseOffset) > maxOffset) {
+    return { ...challenge, centeredSince: null };
+  }
+  const centeredSince = challenge.centeredSince ?? sample.capturedAt;
+  if (sample.capturedAt - centeredSince < CENTER_HOLD_MS) {
+    return { ...challenge, centeredSince };
+  }
+  const frameUris = isRestarting(challenge) ? [] : [...challenge.frameUris, sample.uri];
+  return expectNextTurn({ ...challenge, frameUris });
+}
+
+/** Whether the subject turned the wrong way and has yet to return to the centre. */
+export function isRestarting({ expectedPose, frameUris }: Challenge): boolean {
+  return expectedPose === 'center' && frameUris.length === 0;
+}

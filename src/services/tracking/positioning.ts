@@ -1,0 +1,57 @@
+import { INITIAL_FRAME_RATE, updateFrameRate, type FrameRate } from './frameRate';
+import { findFramingProblem, type FramingLimits, type FramingProblem } from './framing';
+import type { StreamFrame, TrackedFrame } from './types';
+
+const FRONTAL_FRAMING_LIMITS: FramingLimits = { minFaceSize: 0.2, minLuminance: 60 };
+const MAX_FRONTAL_NOSE_OFFSET = 0.12;
+const MAX_STEADY_NOSE_DRIFT = 0.04;
+const MIN_STEADY_DURATION_MS = 700;
+
+export type PositioningHint = FramingProblem | 'notFrontal' | 'slowConnection';
+
+/** Follows the subject until they are well lit, at a usable distance, frontal and still. */
+export interface Positioning {
+  frameRate: FrameRate;
+  hint: PositioningHint | null;
+  /** The latest run of frames with no hint and nearly the same `noseOffsetRatio`. */
+  steadyRun: { startedAt: number; frameCount: number; meanNoseOffset: number } | null;
+  isReady: boolean;
+}
+
+export const INITIAL_POSITIONING: Positioning = {
+  frameRate: INITIAL_FRAME_RATE,
+  hint: null,
+  steadyRun: null,
+  isReady: false,
+};
+
+function findFaceHint(tracking: TrackedFrame): PositioningHint | null {
+  const isTurned = Math.abs(tracking.face?.noseOffsetRatio ?? 0) > MAX_FRONTAL_NOSE_OFFSET;
+  return findFramingProblem(tracking, FRONTAL_FRAMING_LIMITS) ?? (isTurned ? 'notFrontal' : null);
+}
+
+export function updatePositioning(positioning: Positioning, frame: StreamFrame): Positioning {
+  const { tracking, capturedAt } = frame;
+  // The photo is taken while `isReady`, and the camera can pause its frames for it.
+  const frameRate = positioning.isReady
+    ? INITIAL_FRAME_RATE
+    : updateFrameRate(positioning.frameRate, frame);
+  const hint = frameRate.isSlow ? 'slowConnection' : tracking && findFaceHint(tracking);
+  if (hint) {
+    return { frameRate, hint, steadyRun: null, isReady: false };
+  }
+  if (!tracking?.face) {
+    return { ...positioning, frameRate };
+  }
+
+  const { noseOffsetRatio } = tracking.face;
+  const run = positioning.steadyRun;
+  if (!run || Math.abs(noseOffsetRatio - run.meanNoseOffset) > MAX_STEADY_NOSE_DRIFT) {
+    const steadyRun = { startedAt: capturedAt, frameCount: 1, meanNoseOffset: noseOffsetRatio };
+    return { frameRate, hint, steadyRun, isReady: false };
+  }
+  const frameCount = run.frameCount + 1;
+  const meanNoseOffset = (run.meanNoseOffset * run.frameCount + noseOffsetRatio) / frameCount;
+  const isReady = capturedAt - run.startedAt >= MIN_STEADY_DURATION_MS;
+  return { frameRate, hint, steadyRun: { ...run, frameCount, meanNoseOffset }, isReady };
+}
