@@ -1,5 +1,4 @@
 import {
-  CachesDirectoryPath,
   DocumentDirectoryPath,
   downloadFile,
   exists,
@@ -44,12 +43,12 @@ function downloadToPath(request: DownloadRequest, absolutePath: string): Promise
 
 export const files: FileAdapter = {
   async downloadFile(request) {
-    const partialPath = `${CachesDirectoryPath}/${nanoid()}.partial`;
     const destinationPath = resolvePath(request.path);
+    const partialPath = `${destinationPath}.${nanoid()}.partial`;
+    await createParentDirectory(destinationPath);
     try {
       const { statusCode } = await downloadToPath(request, partialPath);
       if (statusCode === 200) {
-        await createParentDirectory(destinationPath);
         await deleteIfExists(destinationPath); // moveFile does not overwrite on iOS.
         await moveFile(partialPath, destinationPath);
       }

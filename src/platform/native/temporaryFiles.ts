@@ -13,7 +13,7 @@ export const SHARE_DIRECTORY = `${CachesDirectoryPath}/share`;
 const TEMPORARY_DIRECTORIES = new Set(
   [
     TemporaryDirectoryPath, // Camera, picker and PDF. On Android it equals CachesDirectoryPath.
-    CachesDirectoryPath, // Resizer and partial downloads.
+    CachesDirectoryPath, // Resizer.
     `${TemporaryDirectoryPath}/ReactNative`, // View captures on iOS.
     ExternalCachesDirectoryPath, // View captures on Android. Empty on iOS.
     SHARE_DIRECTORY,
