@@ -18,11 +18,16 @@ export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
 }
 
-/** Presses `galleryButton` and picks `photo` in the gallery that it opens. */
-export async function chooseGalleryPhoto(galleryButton: Locator, photo: Buffer): Promise<void> {
+/** Fills the image slot named `slotName` with `photo`, chosen from the gallery. */
+export async function addGalleryPhoto(
+  page: Page,
+  photo: Buffer,
+  slotName = 'Add photo',
+): Promise<void> {
+  await getButton(page, slotName).click();
   const [fileChooser] = await Promise.all([
-    galleryButton.page().waitForEvent('filechooser'),
-    galleryButton.click(),
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Gallery').click(),
   ]);
   await fileChooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: photo });
 }
