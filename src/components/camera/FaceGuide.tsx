@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { colors, spacing } from '../../config/theme';
 import type { Side } from '../../types/api';
 import { fitOval, formatArcPath, formatScrimPath } from './ovalGeometry';
+import { ProgressRing } from './ProgressRing';
 import { TurnArrow } from './TurnArrow';
 
 interface FaceGuideProps {
@@ -26,7 +27,11 @@ export const FaceGuide = memo(function FaceGuide({
 
   return (
     <>
-      <View style={styles.area} onLayout={event => setArea(event.nativeEvent.layout)} />
+      <View
+        testID="face-guide"
+        style={styles.area}
+        onLayout={event => setArea(event.nativeEvent.layout)}
+      />
       {oval && (
         <View style={styles.overlay}>
           <Svg aria-hidden width="100%" height="100%">
@@ -43,16 +48,8 @@ export const FaceGuide = memo(function FaceGuide({
               strokeOpacity={isHighlighted ? 1 : 0.35}
               strokeWidth={3}
             />
-            {progress > 0 && (
-              <Path
-                d={formatArcPath(oval, progress)}
-                fill="none"
-                stroke={colors.primary}
-                strokeLinecap="round"
-                strokeWidth={6}
-              />
-            )}
           </Svg>
+          {progress > 0 && <ProgressRing oval={oval} fraction={progress} />}
           {arrowSide && <TurnArrow key={arrowSide} side={arrowSide} oval={oval} />}
         </View>
       )}

@@ -28,10 +28,10 @@ function getArrowSide(session: LivenessSession, facing: CameraFacing): Side | un
   return pose === 'center' ? undefined : SCREEN_SIDES[facing][pose];
 }
 
-/** From 0 to `TURN_COUNT`, with the turn in progress as a fraction. */
+/** From 0 to `TURN_COUNT`, with the turn in progress in tenths, so that noise moves nothing. */
 function getTurnProgress(session: LivenessSession): number {
   return 'challenge' in session
-    ? countCompletedTurns(session.challenge) + session.challenge.turnFraction
+    ? countCompletedTurns(session.challenge) + Math.floor(session.challenge.turnFraction * 10) / 10
     : 0;
 }
 

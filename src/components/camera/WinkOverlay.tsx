@@ -4,7 +4,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWinkCapture } from '../../hooks/useWinkCapture';
 import type { Schemas } from '../../types/api';
-import { formatPercentage } from '../../utils/formatFigures';
+import { formatPercentage } from '../../services/results/formatFigures';
 import { Button } from '../Button';
 import { CameraPanel } from './CameraPanel';
 import { CameraPrompt } from './CameraPrompt';
