@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../config/theme';
+import type { ScaleBlock } from '../../services/results/types';
+import { AppText } from '../AppText';
+import { ProgressBar } from '../ProgressBar';
+
+const KNOB_SIZE = 20;
+
+export function ThresholdScale({ fraction, captions: [start, center, end] }: ScaleBlock) {
+  return (
+    <View accessible aria-label={center} style={styles.scale}>
+      <View style={styles.track}>
+        <ProgressBar fraction={fraction} isMuted />
+        <View style={styles.markers}>
+          <View style={[styles.knob, { left: `${fraction * 100}%` }]} />
+          <View style={styles.threshold} />
+        </View>
+      </View>
+      <View style={styles.captions}>
+        <AppText variant="micro" tone="secondary" style={styles.startCaption}>
+          {start}
+        </AppText>
+        <AppText variant="micro" tone="secondary">
+          {center}
+        </AppText>
+        <AppText variant="micro" tone="secondary" style={styles.endCaption}>
+          {end}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: { gap: spacing.xs, marginTop: -spacing.xs },
+  track: { height: KNOB_SIZE, justifyContent: 'center' },
+  markers: { position: 'absolute', top: 0, bottom: 0, left: KNOB_SIZE / 4, right: KNOB_SIZE / 4 },
+  knob: {
+    position: 'absolute',
+    width: KNOB_SIZE,
+    height: KNOB_SIZE,
+    marginLeft: -KNOB_SIZE / 2,
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: colors.surface,
+    backgroundColor: colors.primary,
+  },
+  threshold: { width: 2, height: KNOB_SIZE, alignSelf: 'center', backgroundColor: colors.primary },
+  captions: { flexDirection: 'row' },
+  startCaption: { flex: 1 },
+  endCaption: { flex: 1, textAlign: 'right' },
+});

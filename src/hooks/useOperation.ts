@@ -1,0 +1,22 @@
+import { isNotFoundError, useGetOperationQuery } from '../store/api/operationsApi';
+import { selectCachedOperation } from '../store/historySelectors';
+import { useStoreSelector } from '../store/hooks';
+import { useAccount } from './useAccount';
+
+const PENDING_POLL_INTERVAL_MS = 2000;
+
+/** An operation: its cached history entry at once, then the whole result. */
+export function useOperation(operationId: string) {
+  const accountId = useAccount().id;
+  const cachedOperation = useStoreSelector(state => selectCachedOperation(state, operationId));
+  const { currentData, error, isFetching, refetch } = useGetOperationQuery(
+    { accountId, operationId },
+    { pollingInterval: cachedOperation?.status === 'pending' ? PENDING_POLL_INTERVAL_MS : 0 },
+  );
+
+  return {
+    operation: isNotFoundError(error) ? undefined : (currentData ?? cachedOperation),
+    error: isFetching ? undefined : error,
+    refetch,
+  };
+}
