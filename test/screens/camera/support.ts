@@ -1,0 +1,42 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+import { createFakes, type Fakes } from '../../createFakes';
+import { advanceTime, renderApp } from '../../renderApp';
+
+const RENDER_INTERVAL_MS = 250;
+
+type ArrangeFakes = (fakes: Fakes) => void;
+
+beforeEach(() => jest.clearAllMocks());
+
+export function findButton(name: string) {
+  return screen.findByRole('button', { name }, { timeout: 5000 });
+}
+
+export function findPrompt(text: string | RegExp) {
+  return screen.findByText(text, {}, { timeout: 5000 });
+}
+
+/** Launches the app and presses `buttonNames` in order, starting on Home. */
+export async function openScreen(buttonNames: string[], arrangeFakes?: ArrangeFakes) {
+  const fakes = createFakes();
+  arrangeFakes?.(fakes);
+  const app = await renderApp({ fakes });
+  const pressButton = async (name: string) => app.user.press(await findButton(name));
+  for (const name of buttonNames) {
+    await pressButton(name);
+  }
+  return { ...app, pressButton };
+}
+
+/** Advances in steps, because React runs no effect until one `advanceTime` call has ended. */
+export async function streamFrames(durationMs: number): Promise<void> {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += RENDER_INTERVAL_MS) {
+    await advanceTime(RENDER_INTERVAL_MS);
+  }
+}
+
+export async function setAppState(status: AppStateStatus): Promise<void> {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => calls.forEach(([type, listener]) => type === 'change' && listener(status)));
+}
