@@ -15,21 +15,28 @@ const SESSION_OPTIONS: InferenceSession.SessionOptions = {
 
 export interface ImageTensor {
   data: Float32Array;
-  /** [1, channels, height, width]. */
+  /** For an image, [1, channels, height, width]. */
   shape: number[];
 }
+
+const WARM_UP_IMAGE_SIZE = 256;
 
 const sessions = new Map<string, Promise<InferenceSession>>();
 
 /** Runs models/`modelName`.onnx, loading it on first use, and returns its outputs by name. */
 export async function runModel(
   modelName: string,
-  { data, shape }: ImageTensor,
+  ...inputs: ImageTensor[]
 ): Promise<Record<string, Float32Array>> {
   const session = await getSession(modelName);
-  const outputs = await session.run({
-    [session.inputNames[0]]: new onnxRuntime.Tensor(data, shape),
-  });
+  const outputs = await session.run(
+    Object.fromEntries(
+      inputs.map(({ data, shape }, index) => [
+        session.inputNames[index],
+        new onnxRuntime.Tensor(data, shape),
+      ]),
+    ),
+  );
   return Object.fromEntries(
     Object.entries(outputs).map(([name, tensor]) => [name, tensor.data as Float32Array]),
   );
@@ -39,7 +46,9 @@ export async function runModel(
 export async function loadModels(): Promise<void> {
   for (const fileName of await readdir(MODEL_DIRECTORY)) {
     const { name, ext } = path.parse(fileName);
-    if (ext === '.onnx') await runModel(name, createWarmUpInput(await getSession(name)));
+    if (ext !== '.onnx') continue;
+    const { inputMetadata } = await getSession(name);
+    await runModel(name, ...inputMetadata.map(createWarmUpInput));
   }
 }
 
@@ -53,13 +62,11 @@ function getSession(modelName: string): Promise<InferenceSession> {
   return session;
 }
 
-function createWarmUpInput({ inputMetadata: [input] }: InferenceSession): ImageTensor {
+function createWarmUpInput(input: InferenceSession.ValueMetadata): ImageTensor {
   if (!input.isTensor) throw new Error(`Model input ${input.name} is not a tensor`);
-  const [, channelCount, height, width] = input.shape.map(size =>
-    typeof size === 'number' ? size : 256,
-  );
-  return {
-    data: new Float32Array(channelCount * height * width),
-    shape: [1, channelCount, height, width],
-  };
+  const shape = input.shape.map((size, axis) => {
+    if (typeof size === 'number') return size;
+    return axis === 0 ? 1 : WARM_UP_IMAGE_SIZE;
+  });
+  return { data: new Float32Array(shape.reduce((product, size) => product * size)), shape };
 }

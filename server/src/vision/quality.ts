@@ -76,6 +76,6 @@ function calculateDepthAngle(start: Landmark, end: Landmark): number {
   );
 }
 
-function calculateMean(values: Float32Array): number {
+export function calculateMean(values: Float32Array): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
