@@ -2,5 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { useToneColor } from './InverseContext';
 
 export function Spinner() {
-  return <ActivityIndicator aria-label="Loading" color={useToneColor('primary')} />;
+  return (
+    <ActivityIndicator accessible accessibilityLabel="Loading" color={useToneColor('primary')} />
+  );
 }

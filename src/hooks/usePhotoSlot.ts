@@ -3,13 +3,16 @@ import { usePlatform } from '../platform/PlatformContext';
 import type { LocalImage } from '../platform/types';
 import { prepareUploadImage } from '../services/prepareUploadImage';
 import { showRequestErrorToast } from '../utils/toasts';
+import { useStateWithFiles } from './useStateWithFiles';
 
 export type PhotoSlot = ReturnType<typeof usePhotoSlot>;
+
+const listPhotoFiles = (photo: LocalImage | undefined) => (photo ? [photo.uri] : []);
 
 /** Holds one photo ready for upload, and deletes its file on replacement or unmount. */
 export function usePhotoSlot(onChange: () => void) {
   const platform = usePlatform();
-  const [photo, setPhoto] = useState<LocalImage>();
+  const [photo, updatePhoto] = useStateWithFiles<LocalImage | undefined>(undefined, listPhotoFiles);
   const [isPreparing, setIsPreparing] = useState(false);
   const isMounted = useRef(false);
 
@@ -17,22 +20,15 @@ export function usePhotoSlot(onChange: () => void) {
     isMounted.current = true;
     return () => {
       isMounted.current = false;
-      if (photo) {
-        void platform.files.deleteTemporaryFile(photo.uri);
-      }
     };
-  }, [platform, photo]);
+  }, []);
 
   async function loadPhoto(sourceUri: string) {
     setIsPreparing(true);
     try {
       const preparedPhoto = await prepareUploadImage(platform, sourceUri);
-      if (isMounted.current) {
-        setPhoto(preparedPhoto);
-        onChange();
-      } else {
-        await platform.files.deleteTemporaryFile(preparedPhoto.uri);
-      }
+      updatePhoto(() => (isMounted.current ? preparedPhoto : undefined), preparedPhoto.uri);
+      onChange();
     } catch {
       showRequestErrorToast({ errorCode: 'INVALID_IMAGE' });
     }
@@ -40,7 +36,7 @@ export function usePhotoSlot(onChange: () => void) {
   }
 
   function removePhoto() {
-    setPhoto(undefined);
+    updatePhoto(() => undefined);
     onChange();
   }
 

@@ -2,8 +2,8 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import type { IconName } from '../components/Icon';
 import { usePlatform } from '../platform/PlatformContext';
+import { pickGalleryImage } from '../services/pickGalleryImage';
 import type { PhotoRouteName, StackScreenProps } from '../types/navigation';
-import { showFailureToast } from '../utils/toasts';
 
 type PhotoScreenProps = StackScreenProps<PhotoRouteName>;
 
@@ -29,13 +29,9 @@ export function usePhotoSources(onPhoto: (uri: string) => void): PhotoSource[] {
   }, [navigation, capturedUri]);
 
   async function pickFromGallery() {
-    try {
-      const uri = await gallery.pickImage();
-      if (uri) {
-        onPhoto(uri);
-      }
-    } catch {
-      showFailureToast('Can’t open that photo', 'Choose another, or use the camera.');
+    const uri = await pickGalleryImage(gallery);
+    if (uri) {
+      onPhoto(uri);
     }
   }
 

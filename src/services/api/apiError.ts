@@ -20,6 +20,11 @@ function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'errorCode' in error;
 }
 
+function isTimeoutError({ code, request }: AxiosError): boolean {
+  // Android reports a timeout as a network error with this response text.
+  return code === AxiosError.ECONNABORTED || request?.responseText === 'timeout';
+}
+
 export function toApiError(error: unknown): ApiError {
   if (isApiError(error)) {
     return error;
@@ -28,8 +33,7 @@ export function toApiError(error: unknown): ApiError {
     return { errorCode: 'INTERNAL_ERROR' };
   }
   if (!error.response) {
-    const isTimeout = error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT;
-    return { errorCode: isTimeout ? 'TIMEOUT' : 'NETWORK_ERROR' };
+    return { errorCode: isTimeoutError(error) ? 'TIMEOUT' : 'NETWORK_ERROR' };
   }
   return {
     ...toApiError(error.response.data),

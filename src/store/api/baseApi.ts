@@ -26,7 +26,10 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
     });
     return { data: data ?? null };
   } catch (error) {
-    return { error: toApiError(error) };
+    const apiError = toApiError(error);
+    // A retry after a timeout finds the record gone, and the phone must still erase its copies.
+    const isAlreadyDeleted = config.method === 'DELETE' && apiError.errorCode === 'NOT_FOUND';
+    return isAlreadyDeleted ? { data: null } : { error: apiError };
   }
 };
 

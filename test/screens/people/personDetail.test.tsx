@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+import { createFakes } from '../../createFakes';
+import { advanceTime, renderApp } from '../../renderApp';
+import { fillField, pressButtons } from '../../screenActions';
+
+async function openPerson() {
+  const fakes = createFakes();
+  const person = fakes.account.addPerson({ name: 'Ana Test', faceCount: 2 });
+  await renderApp({ fakes });
+  await pressButtons('Ana Test');
+  await screen.findByText(/^2 of 10 photos/);
+  const listCachedPaths = () => [...fakes.device.storedFiles.keys()].join();
+  return { ...fakes, person, listCachedPaths };
+}
+
+test('renaming shows the new name', async () => {
+  await openPerson();
+  await pressButtons('Rename');
+  await fillField('Name', 'Anna Test');
+  await pressButtons('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Anna Test' })).toBeOnTheScreen();
+});
+
+test('a photo can be deleted without a long press', async () => {
+  await openPerson();
+  await pressButtons('Photo 1 of 2', 'Delete', 'Delete');
+
+  expect(await screen.findByText(/^1 of 10 photos/)).toBeOnTheScreen();
+});
+
+test('deleting a photo removes its cached files', async () => {
+  const { person, listCachedPaths } = await openPerson();
+  const { imageRef } = person.faces[0];
+  await pressButtons('Photo 1 of 2');
+  expect(listCachedPaths()).toContain(imageRef);
+
+  await pressButtons('Delete', 'Delete');
+  expect(listCachedPaths()).not.toContain(imageRef);
+});
+
+test('cancelling Delete Person deletes nothing', async () => {
+  const { account } = await openPerson();
+  await pressButtons('Delete Person', 'Cancel');
+
+  expect(account.people).toHaveLength(1);
+});
+
+test('Delete Person leaves neither name nor images on the phone', async () => {
+  const { device, listCachedPaths } = await openPerson();
+  await pressButtons('Delete Person', 'Delete');
+  await advanceTime(1000);
+
+  expect(listCachedPaths()).toBe('');
+  expect([...device.storage.values()].join()).not.toContain('Ana Test');
+});
+
+test('a failed deletion is reported in the dialog', async () => {
+  const { api } = await openPerson();
+  api.failNext('deletePerson');
+  await pressButtons('Delete Person', 'Delete');
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+});
+
+test('retrying a deletion that timed out succeeds', async () => {
+  const { api } = await openPerson();
+  api.timeOutNext('deletePerson');
+  await pressButtons('Delete Person', 'Delete', 'Delete');
+
+  expect(await screen.findByText('Person deleted')).toBeOnTheScreen();
+});
+
+test('a person deleted on another phone is reported as unavailable', async () => {
+  const { account, person } = await openPerson();
+  await pressButtons('Back');
+  await advanceTime(100);
+  account.deletePerson(person.id);
+  await pressButtons('Ana Test');
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
