@@ -56,10 +56,10 @@ describe('downloadFile', () => {
     timeoutMs: 20_000,
   };
 
-  function mockDownload(getResult: () => Promise<object>) {
-    fileSystem.downloadFile.mockImplementation(({ toFile }) => {
-      fileSystem.addFile(toFile, 'downloaded');
-      return { promise: getResult() };
+  function mockDownload(getResult: (options: { resumable(): void }) => Promise<object>) {
+    fileSystem.downloadFile.mockImplementation(options => {
+      fileSystem.addFile(options.toFile, 'downloaded');
+      return { promise: getResult(options) };
     });
   }
 
@@ -97,10 +97,8 @@ describe('downloadFile', () => {
   });
 
   test('rejects when iOS suspends an interrupted download', async () => {
-    mockDownload(() => new Promise(() => {}));
-    const download = files.downloadFile(request);
-    fileSystem.downloadFile.mock.lastCall[0].resumable();
-    await expect(download).rejects.toThrow('interrupted');
+    mockDownload(({ resumable }) => new Promise(() => resumable()));
+    await expect(files.downloadFile(request)).rejects.toThrow('interrupted');
   });
 });
 
