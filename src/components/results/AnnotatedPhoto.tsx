@@ -51,7 +51,7 @@ function PhotoLayers({ imageRef, photo, renderFallback }: PhotoProps & { imageRe
     return image && renderFallback(MISSING_PHOTO_MESSAGES[image.status]);
   }
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View accessible role="img" aria-label="Checked photo" style={StyleSheet.absoluteFill}>
       <Image
         testID="result-photo"
         source={{ uri: image.uri }}

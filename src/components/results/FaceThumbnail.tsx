@@ -18,7 +18,7 @@ const renderPlaceholder = () => <Icon name="user-round" tone="tertiary" />;
 
 export function FaceThumbnail({ photo, ordinal, size, borderRadius }: FaceThumbnailProps) {
   return (
-    <View>
+    <View aria-hidden>
       <AnnotatedPhoto
         photo={photo}
         renderFallback={renderPlaceholder}

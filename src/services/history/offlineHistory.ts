@@ -3,7 +3,7 @@ import type { Operation, Schemas } from '../../types/api';
 /** The largest page of `GET /operations`, so that one request revalidates every cached entry. */
 export const MAX_OFFLINE_OPERATION_COUNT = 500;
 /** Keeps the stored value under Android's 2 MB limit, also with multibyte names. */
-export const MAX_OFFLINE_JSON_LENGTH = 700_000;
+const MAX_OFFLINE_JSON_LENGTH = 700_000;
 
 /** The server's order: by `createdAt` and then by `id`. */
 function isOlder(operation: Operation, reference: Operation): boolean {

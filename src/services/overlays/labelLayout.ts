@@ -5,12 +5,14 @@ import type { FaceAnnotation, FaceLabel, PositionedLabel } from './types';
 
 export const LABEL_METRICS = { height: 18, fontSize: 11, padding: 6, gap: 4 } as const;
 /** The narrowest label that still shows a readable part of a name. */
-export const MIN_NAME_LABEL_WIDTH = 96;
+export const MIN_NAME_LABEL_WIDTH = 88;
 
-const MAX_LABEL_WIDTHS = [220, 170, 136, 112, MIN_NAME_LABEL_WIDTH];
+const MAX_LABEL_WIDTHS = [220, 170, 136, 116, 100, MIN_NAME_LABEL_WIDTH];
 const FACE_MARGIN = 4;
 const LABEL_MARGIN = 1;
 const GRID_STEP = 6;
+
+type ListCandidates = (face: Box, width: number, bounds: Box) => Box[];
 
 interface LabeledFace {
   box: Box;
@@ -48,20 +50,25 @@ function listGridBoxes(face: Box, w: number, bounds: Box): Box[] {
   return boxes.sort((a, b) => getCenterDistance(a, face) - getCenterDistance(b, face));
 }
 
-/** Gives each label its first free candidate, and omits a label that has none. */
+/** Gives each label the first free candidate of `sources`, and omits a label that has none. */
 function assignBoxes(
   faces: LabeledFace[],
   maxWidth: number,
-  listCandidates: (face: Box, width: number) => Box[],
+  bounds: Box,
+  sources: ListCandidates[],
 ): PositionedLabel[] {
   const labels: PositionedLabel[] = [];
+  const isFree = (candidate: Box) =>
+    labels.every(label => !hasOverlap(expandBox(label.box, LABEL_MARGIN), candidate));
+
   for (const face of faces) {
-    const width = Math.min(estimateLabelWidth(face.label), maxWidth);
-    const box = listCandidates(face.box, width).find(candidate =>
-      labels.every(label => !hasOverlap(expandBox(label.box, LABEL_MARGIN), candidate)),
-    );
-    if (box) {
-      labels.push({ ...face.label, box });
+    const width = Math.min(estimateLabelWidth(face.label), maxWidth, bounds.w);
+    for (const listCandidates of sources) {
+      const box = listCandidates(face.box, width, bounds).find(isFree);
+      if (box) {
+        labels.push({ ...face.label, box });
+        break;
+      }
     }
   }
   return labels;
@@ -86,14 +93,14 @@ export function layOutLabels(annotations: FaceAnnotation[], bounds: Box): Positi
     );
 
   for (const maxWidth of MAX_LABEL_WIDTHS) {
-    const labels = assignBoxes(faces, Math.min(maxWidth, bounds.w), listUnobstructedBoxes);
+    const labels = assignBoxes(faces, maxWidth, bounds, [listUnobstructedBoxes]);
     if (labels.length === faces.length) {
       return labels;
     }
   }
-  return assignBoxes(faces.map(reduceToOrdinal), MIN_NAME_LABEL_WIDTH, (face, width) => [
-    ...listUnobstructedBoxes(face, width),
-    ...listAdjacentBoxes(face, width, bounds),
-    ...listGridBoxes(face, width, bounds),
+  return assignBoxes(faces.map(reduceToOrdinal), MIN_NAME_LABEL_WIDTH, bounds, [
+    listUnobstructedBoxes,
+    listAdjacentBoxes,
+    listGridBoxes,
   ]);
 }

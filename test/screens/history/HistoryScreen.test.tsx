@@ -1,0 +1,185 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
+import { createFakes } from '../../createFakes';
+import {
+  buildLivenessOperation,
+  buildRecognizeOperation,
+  buildVerifyOperation,
+} from '../../factories';
+import { renderApp } from '../../renderApp';
+import {
+  listRowOutcomes,
+  openFirstRow,
+  openHistory,
+  pressControl,
+  refreshHistory,
+  waitUntilSettled,
+} from '../results/support';
+
+/** A match today, a recognition yesterday and a liveness check 10 days ago. */
+function buildMixedHistory() {
+  const buildFields = (daysAgo: number) => ({
+    createdAt: subDays(new Date(), daysAgo).toISOString(),
+  });
+  return [
+    buildVerifyOperation(),
+    buildRecognizeOperation({}, buildFields(1)),
+    buildLivenessOperation({}, buildFields(10)),
+  ];
+}
+
+function buildVerifications(count: number) {
+  return Array.from({ length: count }, () => buildVerifyOperation());
+}
+
+function getLoadedCount(): number {
+  return screen.getByTestId('history-list').props.data.length;
+}
+
+async function scrollToEnd() {
+  fireEvent(screen.getByTestId('history-list'), 'endReached');
+  await waitUntilSettled();
+}
+
+test('a new account has nothing to export', async () => {
+  await openHistory();
+
+  expect(screen.getByText('No operations yet')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Export PDF')).toBeDisabled();
+});
+
+test('Home shows the three latest entries', async () => {
+  const fakes = createFakes();
+  fakes.account.operations = [...buildVerifications(3), buildLivenessOperation()];
+
+  await renderApp({ fakes });
+  await waitUntilSettled();
+
+  expect(screen.getAllByText(/^(Live|Match)$/).map(text => text.props.children)).toEqual([
+    'Live',
+    'Match',
+    'Match',
+  ]);
+});
+
+test('entries are grouped by day, newest first', async () => {
+  await openHistory(buildMixedHistory());
+
+  expect(screen.getByTestId('history-list')).toHaveTextContent(
+    /Today.*Match.*Yesterday.*Ana Test.*Live/,
+  );
+});
+
+test('a type chip filters the list', async () => {
+  await openHistory(buildMixedHistory());
+
+  await pressControl('Liveness');
+
+  expect(listRowOutcomes()).toEqual(['Live']);
+});
+
+test('search finds a matched name', async () => {
+  await openHistory(buildMixedHistory());
+
+  fireEvent.changeText(screen.getByLabelText('Search by name'), ' tes');
+  await waitUntilSettled();
+
+  expect(listRowOutcomes()).toEqual(['Ana Test']);
+});
+
+test('a date preset filters the list', async () => {
+  await openHistory(buildMixedHistory());
+
+  await pressControl('Date range');
+  await pressControl('Last 7 days');
+
+  expect(listRowOutcomes()).toEqual(['Match', 'Ana Test']);
+});
+
+test('an end date before the start date selects that one day', async () => {
+  await openHistory(buildMixedHistory());
+  await pressControl('Date range');
+
+  await pressControl(/^To /);
+  fireEvent(screen.getByTestId('date-picker'), 'pick', subDays(new Date(), 10));
+  await pressControl('Apply');
+
+  expect(listRowOutcomes()).toEqual(['Live']);
+});
+
+test('Clear filters restores the list when nothing matches', async () => {
+  await openHistory(buildMixedHistory());
+  await pressControl('Wink');
+
+  await pressControl('Clear filters');
+
+  expect(listRowOutcomes()).toHaveLength(3);
+});
+
+test('a refresh requests no later page again', async () => {
+  const { api } = await openHistory(buildVerifications(120));
+  await scrollToEnd();
+  await scrollToEnd();
+  expect(getLoadedCount()).toBe(120);
+
+  await refreshHistory();
+
+  expect(api.getRequests('listOperations').filter(({ query }) => query.cursor)).toHaveLength(2);
+});
+
+test('Retry loads the page that failed', async () => {
+  const { api } = await openHistory(buildVerifications(60));
+  api.failNext('listOperations');
+  await scrollToEnd();
+
+  await pressControl('Retry');
+
+  expect(getLoadedCount()).toBe(60);
+});
+
+test('a failed refresh keeps the entries', async () => {
+  const { api } = await openHistory([buildVerifyOperation()]);
+  api.isReachable = false;
+
+  await refreshHistory();
+
+  expect(screen.getByText('Can’t reach the server')).toBeOnTheScreen();
+  expect(listRowOutcomes()).toEqual(['Match']);
+});
+
+test('deleting an entry keeps the loaded pages', async () => {
+  await openHistory(buildVerifications(60));
+  await scrollToEnd();
+  await openFirstRow();
+
+  await pressControl('Delete result');
+  await pressControl('Delete');
+
+  expect(getLoadedCount()).toBe(59);
+});
+
+test('the report holds the entries that the list has not loaded', async () => {
+  const { device } = await openHistory(buildVerifications(501));
+
+  await pressControl('Export PDF');
+
+  expect(device.pdfRequests[0].html.match(/>Match</g)).toHaveLength(501);
+});
+
+test('the export shows how many entries it has loaded', async () => {
+  const { api } = await openHistory(buildVerifications(501));
+  api.setDelay('listOperations', 200);
+
+  await pressControl('Export PDF');
+
+  expect(screen.getByText('Loaded 500 of 501 entries')).toBeOnTheScreen();
+});
+
+test('more than 5,000 entries ask for a narrower range', async () => {
+  const { device } = await openHistory(buildVerifications(5001));
+
+  await pressControl('Export PDF');
+
+  expect(screen.getByText(/Choose a narrower date range/)).toBeOnTheScreen();
+  expect(device.pdfRequests).toEqual([]);
+});

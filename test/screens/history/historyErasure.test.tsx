@@ -1,0 +1,142 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakes, type Fakes } from '../../createFakes';
+import { buildAnalyzeOperation, buildFailedOperation, buildVerifyOperation } from '../../factories';
+import {
+  buildEnrolledMatch,
+  listRowOutcomes,
+  openFirstRow,
+  openHistory,
+  openResult,
+  pressControl,
+  refreshHistory,
+  waitUntilSettled,
+} from '../results/support';
+
+const OPERATION_DATA = /operation-\d|image-\d/;
+
+/** Every key, value, path and file content on the phone. */
+function readDeviceData({ device }: Fakes): string {
+  return JSON.stringify([...device.storage, ...device.storedFiles]);
+}
+
+async function signOut() {
+  await pressControl('Settings');
+  await pressControl('Sign out');
+}
+
+async function openMatchedPerson() {
+  const fakes = createFakes();
+  await openResult(buildEnrolledMatch(fakes), fakes);
+  await pressControl(/^Ana Test, 75%/);
+  expect(readDeviceData(fakes)).toContain('Ana Test');
+  return fakes;
+}
+
+async function renamePerson(name: string) {
+  await pressControl('Rename');
+  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await pressControl('Save');
+}
+
+test('deleting a result erases it on the server and the phone', async () => {
+  const { fakes, account } = await openResult(buildAnalyzeOperation());
+  expect(readDeviceData(fakes)).toMatch(OPERATION_DATA);
+
+  await pressControl('Delete result');
+  await pressControl('Delete');
+
+  expect(account.operations).toEqual([]);
+  expect(readDeviceData(fakes)).not.toMatch(OPERATION_DATA);
+});
+
+test('cancelling the confirmation deletes nothing', async () => {
+  const { account } = await openResult(buildVerifyOperation());
+
+  await pressControl('Delete result');
+  await pressControl('Cancel');
+
+  expect(account.operations).toHaveLength(1);
+});
+
+test('a refresh erases a result that was deleted on another phone', async () => {
+  const { fakes, account } = await openHistory([buildAnalyzeOperation()]);
+  account.operations = [];
+
+  await refreshHistory();
+
+  expect(readDeviceData(fakes)).not.toMatch(OPERATION_DATA);
+});
+
+test('a refresh also erases a deleted entry beyond the first page', async () => {
+  const operations = Array.from({ length: 60 }, () => buildFailedOperation());
+  const { fakes, account } = await openHistory(operations);
+  expect(readDeviceData(fakes)).toContain(operations[0].id);
+  account.operations = operations.slice(1);
+
+  await refreshHistory();
+
+  expect(readDeviceData(fakes)).not.toContain(operations[0].id);
+});
+
+test('opening a result that was deleted on another phone erases it', async () => {
+  const { fakes, account } = await openHistory([buildVerifyOperation()]);
+  account.operations = [];
+
+  await openFirstRow();
+
+  expect(screen.getByText('No longer available')).toBeOnTheScreen();
+  expect(readDeviceData(fakes)).not.toMatch(OPERATION_DATA);
+});
+
+test('a rename erases the old name before the history has reloaded', async () => {
+  const fakes = await openMatchedPerson();
+  fakes.api.setDelay('listOperations', 10_000);
+
+  await renamePerson('Bea Sample');
+
+  expect(fakes.device.storage.get('persist:history')).not.toContain('Ana Test');
+});
+
+test('a rename reaches the open result and the list', async () => {
+  await openMatchedPerson();
+
+  await renamePerson('Bea Sample');
+
+  await pressControl('Back');
+  expect(screen.getByLabelText(/^Bea Sample, 75%/)).toBeOnTheScreen();
+  await pressControl('Back');
+  expect(listRowOutcomes()).toEqual(['Bea Sample']);
+});
+
+test('deleting a person erases their name and photos before the history has reloaded', async () => {
+  const fakes = await openMatchedPerson();
+  fakes.api.setDelay('listOperations', 10_000);
+
+  await pressControl('Delete Person');
+  await pressControl('Delete');
+
+  expect(readDeviceData(fakes)).not.toMatch(/Ana Test|\.jpg/);
+});
+
+test('signing out erases the history', async () => {
+  const { fakes } = await openHistory([buildAnalyzeOperation()]);
+
+  await signOut();
+
+  expect(readDeviceData(fakes)).not.toMatch(OPERATION_DATA);
+});
+
+test.each(['listOperations', 'getOperation', 'getImage'] as const)(
+  'a %s response that arrives after sign-out is not stored',
+  async routeName => {
+    const fakes = createFakes();
+    const releaseResponse = fakes.api.deferNext(routeName);
+    await openHistory([buildAnalyzeOperation()], fakes);
+    await signOut();
+
+    releaseResponse();
+    await waitUntilSettled();
+
+    expect(readDeviceData(fakes)).not.toMatch(OPERATION_DATA);
+  },
+);

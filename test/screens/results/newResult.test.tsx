@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { createFakes } from '../../createFakes';
+import { buildRecognizedFace, buildRecognizeOperation, buildUnknownFace } from '../../factories';
+import { renderApp } from '../../renderApp';
+import { openResult, pressControl } from './support';
+
+async function recognizePhoto(face = buildRecognizedFace()) {
+  const fakes = createFakes();
+  fakes.account.addPerson({ faceCount: 1 });
+  fakes.api.setResults('recognizeFaces', { faces: [face] });
+  const app = await renderApp({ fakes });
+  for (const label of ['Recognize', 'Add photo', 'Gallery', 'Identify']) {
+    await pressControl(label);
+  }
+  return app;
+}
+
+test('a new result opens without a request for the operation', async () => {
+  const { api } = await recognizePhoto();
+
+  expect(screen.getByText('Face recognized')).toBeOnTheScreen();
+  expect(api.getRequests('getOperation')).toEqual([]);
+});
+
+test('a new verdict is announced with its confidence', async () => {
+  await recognizePhoto();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Ana Test, 75% confidence',
+  );
+});
+
+test.each([
+  ['success', buildRecognizedFace()],
+  ['warning', buildUnknownFace()],
+])('a new verdict gives one %s haptic', async (hapticType, face) => {
+  const { device } = await recognizePhoto(face);
+
+  expect(device.haptics).toEqual([hapticType]);
+});
+
+test('a result opened from History gives no verdict haptic', async () => {
+  const { device } = await openResult(buildRecognizeOperation());
+
+  expect(device.haptics).not.toContain('success');
+});
+
+test('Recognize another opens the camera above an empty Recognize screen', async () => {
+  await recognizePhoto();
+
+  await pressControl('Recognize another');
+  expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
+  await pressControl('Close');
+
+  expect(screen.getByLabelText('Identify')).toBeDisabled();
+});

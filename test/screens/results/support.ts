@@ -1,0 +1,64 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import type { Operation } from '../../../src/types/api';
+import { createFakes, type Fakes } from '../../createFakes';
+import { buildRecognizedFace, buildRecognizeOperation } from '../../factories';
+import { advanceTime, renderApp } from '../../renderApp';
+
+const SETTLE_DURATION_MS = 100;
+
+/** Lets requests finish, then the effects and the requests that their responses start. */
+export async function waitUntilSettled(): Promise<void> {
+  await advanceTime(SETTLE_DURATION_MS);
+  await advanceTime(SETTLE_DURATION_MS);
+  await advanceTime(SETTLE_DURATION_MS);
+}
+
+export async function pressControl(label: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByLabelText(label));
+  await waitUntilSettled();
+}
+
+export function listRows() {
+  return within(screen.getByTestId('history-list')).queryAllByLabelText(/ · \d\d:\d\d$/);
+}
+
+export function listRowOutcomes(): string[] {
+  return listRows().map(row => row.props.accessibilityLabel.split(',')[0]);
+}
+
+export async function openFirstRow(): Promise<void> {
+  fireEvent.press(listRows()[0]);
+  await waitUntilSettled();
+}
+
+export async function refreshHistory(): Promise<void> {
+  const { refreshControl } = screen.getByTestId('history-list').props;
+  act(() => void refreshControl.props.onRefresh());
+  await waitUntilSettled();
+}
+
+/** Launches the app, or restarts it when `fakes` was used before. */
+export async function openHistory(operations: Operation[] = [], fakes = createFakes()) {
+  fakes.account.operations.push(...operations);
+  const app = await renderApp({ fakes });
+  await pressControl('History');
+  return app;
+}
+
+export async function openResult(operation: Operation, fakes = createFakes()) {
+  const app = await openHistory([operation], fakes);
+  await openFirstRow();
+  return app;
+}
+
+export async function restartOffline(fakes: Fakes) {
+  fakes.device.setOnline(false);
+  return openHistory([], fakes);
+}
+
+/** Enrols Ana Test and builds a recognition of her. */
+export function buildEnrolledMatch({ account }: Fakes) {
+  const { id: personId, faces } = account.addPerson({ name: 'Ana Test', faceCount: 1 });
+  const face = buildRecognizedFace({ personId, enrolledImageRef: faces[0].imageRef });
+  return buildRecognizeOperation({ faces: [face] });
+}
