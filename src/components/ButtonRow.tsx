@@ -6,12 +6,21 @@ import { spacing } from '../config/theme';
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
     <View style={styles.row}>
-      {Children.map(children, child => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(
+        children,
+        child =>
+          child && (
+            <View style={styles.cell}>
+              <View style={styles.baseWidth}>{child}</View>
+            </View>
+          ),
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  baseWidth: { minWidth: 128 },
 });

@@ -51,7 +51,7 @@ export function VerifyScreen({ route }: StackScreenProps<'Verify'>) {
     <>
       <PhotoCheckLayout
         title="Verify"
-        description="See whether a photo shows the same person as another photo, or someone you enrolled."
+        description="Compare a photo with another photo, or with someone you enrolled."
         actionLabel="Compare"
         check={check}
         request={request}

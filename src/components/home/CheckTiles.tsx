@@ -44,7 +44,7 @@ function CheckTile({ routeName, icon, hint, isPrimary }: CheckTileProps) {
       style={[cardStyles.card, styles.tile, isLarge && styles.largeTile]}
     >
       <Icon name={icon} size={isLarge ? 30 : 24} />
-      <View>
+      <View style={isLarge ? styles.largeTexts : styles.texts}>
         <AppText variant={isLarge ? 'heading' : 'bodyStrong'}>{routeName}</AppText>
         {isLarge && (
           <AppText variant="caption" tone="secondary">
@@ -60,10 +60,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
     minHeight: 96,
     justifyContent: 'space-between',
     paddingRight: spacing.sm,
   },
-  largeTile: { minWidth: '47%', minHeight: 140 },
+  largeTile: { minHeight: 140 },
+  // Equal base widths keep a row's tiles equal; larger text exceeds them and wraps the row.
+  texts: { minWidth: 72 },
+  largeTexts: { minWidth: 124 },
 });

@@ -70,7 +70,7 @@ function CountFigure({ label, count, isLoading }: CountFigureProps) {
           {text}
         </AppText>
       )}
-      <AppText variant="caption" tone="secondary">
+      <AppText variant="caption" tone="secondary" style={styles.countLabel}>
         {label}
       </AppText>
     </View>
@@ -80,7 +80,8 @@ function CountFigure({ label, count, isLoading }: CountFigureProps) {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  count: { flexGrow: 1, minWidth: '30%' },
+  count: { flexGrow: 1 },
+  countLabel: { minWidth: 80 },
   peopleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // Avatars that do not fit wrap to a second line, which is clipped.
   singleLine: { height: sizes.avatar, flexWrap: 'wrap', overflow: 'hidden' },

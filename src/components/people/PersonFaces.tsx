@@ -50,7 +50,7 @@ export function PersonFaces({ faces }: { faces: FaceImage[] }) {
         <EmptyState
           icon="image-plus"
           title="No photos yet"
-          message="Add a few photos so that Likeness can recognize this person."
+          message="Add a few so they can be recognized."
         />
       ) : (
         <>

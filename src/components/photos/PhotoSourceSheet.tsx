@@ -27,7 +27,9 @@ export function PhotoSourceSheet({ sources, isOpen, onClose }: PhotoSourceSheetP
             style={styles.source}
           >
             <Icon name={icon} size={26} />
-            <AppText variant="bodyStrong">{label}</AppText>
+            <AppText variant="bodyStrong" isCentered style={styles.label}>
+              {label}
+            </AppText>
           </PressableSurface>
         ))}
       </View>
@@ -40,11 +42,11 @@ const styles = StyleSheet.create({
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   source: {
     flexGrow: 1,
-    minWidth: '45%',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.xl,
     borderRadius: radii.card,
     backgroundColor: colors.control,
   },
+  label: { minWidth: 140 },
 });
