@@ -3,10 +3,12 @@ import axios, { type AxiosInstance } from 'axios';
 import type { Schemas } from '../../src/types/api';
 import { API_URL } from './environment';
 
-const PASSWORD = 'correct horse';
-
 function createRandomHex(byteCount: number): string {
   return randomBytes(byteCount).toString('hex');
+}
+
+export function createCredentials(): Schemas['Credentials'] {
+  return { email: `operator-${createRandomHex(4)}@example.com`, password: 'correct horse' };
 }
 
 /** The server limits attempts per network, so each test is forwarded from a different one. */
@@ -20,38 +22,39 @@ function toJpegFile(photo: Buffer): File {
 
 /** An account on the real server, with the API calls that arrange and inspect its data. */
 export class TestAccount {
-  readonly password = PASSWORD;
-
   private constructor(
     readonly email: string,
+    readonly password: string,
     readonly client: AxiosInstance,
   ) {}
 
   static async registerAccount(): Promise<TestAccount> {
-    const email = `operator-${createRandomHex(4)}@example.com`;
+    const { email, password } = createCredentials();
     const client = axios.create({
       baseURL: API_URL,
       headers: createForwardingHeaders(),
       proxy: false,
+      env: { FormData },
     });
     const { data } = await client.post<Schemas['Session']>('/auth/register', {
       email,
-      password: PASSWORD,
+      password,
     });
     client.defaults.headers.common.Authorization = `Bearer ${data.token}`;
-    return new TestAccount(email, client);
+    return new TestAccount(email, password, client);
   }
 
   async enrollPerson(name: string, photos: Buffer[] = []): Promise<Schemas['PersonDetail']> {
     const { data: person } = await this.client.post<Schemas['Person']>('/people', { name });
     for (const photo of photos) {
-      await this.client.postForm(`/people/${person.id}/faces`, {
-        image: toJpegFile(photo),
-        consent: true,
-        overrideWarnings: true,
-      });
+      await this.addFace(person.id, photo);
     }
     return this.getPerson(person.id);
+  }
+
+  async addFace(personId: string, photo: Buffer): Promise<void> {
+    const fields = { image: toJpegFile(photo), consent: true, overrideWarnings: true };
+    await this.client.postForm(`/people/${personId}/faces`, fields);
   }
 
   async getPerson(personId: string): Promise<Schemas['PersonDetail']> {

@@ -1,11 +1,16 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { Schemas } from '../../src/types/api';
 
-export async function signIn(
+export async function fillCredentials(
   page: Page,
-  { email, password }: { email: string; password: string },
+  { email, password }: Schemas['Credentials'],
 ): Promise<void> {
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(password);
+}
+
+export async function signIn(page: Page, credentials: Schemas['Credentials']): Promise<void> {
+  await fillCredentials(page, credentials);
   await getButton(page, 'Sign in').click();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 }

@@ -5,4 +5,4 @@ export { repeatFrame } from './camera';
 export { setOnline } from './connectivity';
 export { test } from './fixtures';
 export { readResetCode } from './mail';
-export { TestAccount } from './TestAccount';
+export { createCredentials, TestAccount } from './TestAccount';

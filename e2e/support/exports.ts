@@ -1,0 +1,22 @@
+import { execFileSync } from 'node:child_process';
+import type { Page } from '@playwright/test';
+import { getButton } from './actions';
+
+/** Presses the export button and returns the path of the file that reached the share sheet. */
+export async function exportFile(page: Page, format: 'PNG' | 'PDF'): Promise<string> {
+  const [download] = await Promise.all([
+    page.waitForEvent('download', {
+      predicate: candidate => candidate.suggestedFilename().startsWith('likeness-'),
+      // The preview's stand-in takes far longer than a phone to capture a tall card.
+      timeout: 0,
+    }),
+    getButton(page, `Export ${format}`).click(),
+  ]);
+  return download.path();
+}
+
+/** Exports a PDF and returns the text of each page. */
+export async function exportPdfPages(page: Page): Promise<string[]> {
+  const text = execFileSync('pdftotext', ['-layout', await exportFile(page, 'PDF'), '-']);
+  return text.toString().split('\f').slice(0, -1);
+}
