@@ -4,7 +4,7 @@ import { isInInterval, normalizeText } from './queries';
 import type { Route } from './types';
 
 function findAccount(api: FakeApi, email: unknown) {
-  return api.accounts.find(account => account.profile.email === normalizeText(email));
+  return api.accounts.find(account => account.profile.email === normalizeText(email).toLowerCase());
 }
 
 function validatePassword(password: unknown): string {
@@ -26,7 +26,9 @@ export const accountRoutes = {
       if (findAccount(api, body.email)) {
         throw new HttpError('EMAIL_TAKEN');
       }
-      return api.createSession(api.addAccount({ email: normalizeText(body.email), password }));
+      return api.createSession(
+        api.addAccount({ email: normalizeText(body.email).toLowerCase(), password }),
+      );
     },
   },
 

@@ -9,9 +9,10 @@ import {
   buildVerifyOperation,
   buildVerifyResult,
   buildWinkOperation,
+  createId,
   type Schemas,
 } from '../factories';
-import { findById } from './errors';
+import { findById, HttpError } from './errors';
 import type { Route } from './types';
 
 function getIdentityFields(person: Schemas['PersonDetail']) {
@@ -34,10 +35,15 @@ export const checkRoutes = {
     operationType: 'verify',
     handleRequest({ api, account, body }) {
       const result = buildVerifyResult(api.takeResult('verifyFaces'));
-      if (typeof body.personId === 'string') {
-        Object.assign(result.faces[1], getIdentityFields(findById(account.people, body.personId)));
+      if (typeof body.personId !== 'string') {
+        return buildVerifyOperation(result);
       }
-      return buildVerifyOperation(result);
+      const person = findById(account.people, body.personId);
+      if (person.faceCount === 0) {
+        throw new HttpError('NO_FACE', { imageIndex: 1 });
+      }
+      Object.assign(result.faces[1], getIdentityFields(person));
+      return buildVerifyOperation(result, { inputImageRefs: [createId('image')] });
     },
   },
 

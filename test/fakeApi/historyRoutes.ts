@@ -1,11 +1,11 @@
 import type { Schemas } from '../factories';
 import { findById } from './errors';
-import { compareNewestFirst, getPage, isInInterval, normalizeText } from './queries';
+import { compareNewestFirst, getPage, isInInterval, toSearchKey } from './queries';
 import type { Route } from './types';
 
 function matchesSearch({ matchedNames }: Schemas['Operation'], search?: string): boolean {
-  const prefix = normalizeText(search);
-  return !prefix || matchedNames.some(name => ` ${normalizeText(name)}`.includes(` ${prefix}`));
+  const prefix = toSearchKey(search);
+  return !prefix || matchedNames.some(name => ` ${toSearchKey(name)}`.includes(` ${prefix}`));
 }
 
 function omitMeshes(operation: Schemas['Operation']): Schemas['Operation'] {

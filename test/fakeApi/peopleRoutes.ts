@@ -1,13 +1,13 @@
 import type { Schemas } from '../factories';
 import { findById, HttpError } from './errors';
-import { compareNewestFirst, getPage, normalizeText } from './queries';
+import { compareNewestFirst, getPage, normalizeText, toSearchKey } from './queries';
 import type { Route } from './types';
 
 const MAX_NAME_LENGTH = 60;
 const MAX_FACE_COUNT = 10;
 
 function validateName(input: unknown, otherPeople: Schemas['Person'][]): string {
-  const name = String(input).trim().normalize('NFC');
+  const name = normalizeText(input);
   if (name === '' || [...name].length > MAX_NAME_LENGTH) {
     throw new HttpError('VALIDATION_FAILED');
   }
@@ -30,7 +30,7 @@ export const peopleRoutes = {
     endpoint: 'GET /people',
     handleRequest({ account, query }) {
       const people = account.people
-        .filter(person => person.nameLower.startsWith(normalizeText(query.search)))
+        .filter(person => toSearchKey(person.name).startsWith(toSearchKey(query.search)))
         .sort(query.sort === 'newest' ? compareNewestFirst : compareNames);
       return getPage(people.map(omitFaces), query);
     },

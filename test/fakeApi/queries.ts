@@ -1,7 +1,16 @@
 type Query = Record<string, string>;
 
-export function normalizeText(text: unknown = ''): string {
-  return String(text).trim().normalize('NFC').toLowerCase();
+export function normalizeText(text: unknown): string {
+  return String(text).trim().split(/\s+/).join(' ').normalize('NFC');
+}
+
+/** Search ignores case and accents, and treats a hyphen as a space. */
+export function toSearchKey(text = ''): string {
+  return normalizeText(text)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/\p{Mn}/gu, '')
+    .replaceAll('-', ' ');
 }
 
 export function getPage<Item>(items: Item[], { cursor = '0', limit = '50' }: Query) {

@@ -96,8 +96,7 @@ export function routeRequest(
     return storedResponse;
   }
   const response = runHandler(api, account!, request, forcedError);
-  const isLoggedRefusal = response.status === 422 && routes[routeName].operationType;
-  if (idempotencyKey && (response.status < 300 || isLoggedRefusal)) {
+  if (idempotencyKey && response.status < 300) {
     account?.responsesByIdempotencyKey.set(idempotencyKey, response);
   }
   return response;
