@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
+import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
 
 /** The server cannot start, and the message tells the administrator what to change. */
@@ -10,6 +11,16 @@ export class ConfigurationError extends Error {
 const textSchema = v.pipe(v.string(), v.trim(), v.nonEmpty('is empty'));
 const integerSchema = v.pipe(textSchema, v.digits('must be an integer'), v.transform(Number));
 
+const isProxyAddress = (text: string) =>
+  ['loopback', 'linklocal', 'uniquelocal'].includes(text) ||
+  ipaddr.isValid(text) ||
+  ipaddr.isValidCIDR(text);
+
+const proxyListSchema = v.pipe(
+  textSchema,
+  v.check(text => text.split(/ *, */).every(isProxyAddress)),
+);
+
 const serverVariables = {
   HOST: v.optional(textSchema, '127.0.0.1'),
   PORT: v.optional(v.pipe(integerSchema, v.maxValue(65_535, 'must be at most 65535')), '4000'),
@@ -18,7 +29,9 @@ const serverVariables = {
     v.pipe(integerSchema, v.minValue(1, 'must be at least 1')),
     String(availableParallelism()),
   ),
-  TRUST_PROXY: v.optional(v.union([integerSchema, textSchema], 'is empty')),
+  TRUST_PROXY: v.optional(
+    v.union([integerSchema, proxyListSchema], 'must be a hop count or a list of addresses'),
+  ),
   LOG_LEVEL: v.optional(
     v.picklist(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent'),
     'info',

@@ -5,7 +5,6 @@ import type { FaceRepository } from '../people/FaceRepository.js';
 import type { GalleryCache } from '../people/GalleryCache.js';
 import type { PersonRepository } from '../people/PersonRepository.js';
 import { MAX_FACE_COUNT } from '../vision/selection.js';
-import type { EmbeddedFace, ProcessedImage } from '../vision/types.js';
 import type { WorkerPool } from '../workers/WorkerPool.js';
 import type { OperationRunner } from './OperationRunner.js';
 import {
@@ -15,7 +14,6 @@ import {
   decideRecognition,
   decideWink,
 } from './outcomes.js';
-import type { CheckOutcome } from './types.js';
 
 type Operation = Schemas['Operation'];
 
@@ -55,20 +53,23 @@ export class CheckService {
     requireRecord(this.personRepository.findPerson(ownerId, personId), 'Person');
     return this.runner.runOperation(context, 'verify', async () => {
       const input = await this.embedLargestFace(image, 0);
-      return {
-        inputs: [input],
-        decideOutcome: () => this.compareWithPerson(ownerId, input, personId),
+      const [comparison] = await this.galleries.compareFaces(ownerId, input.faces);
+      const decideOutcome = () => {
+        const nearest = comparison.findNearestFace(id => id === personId);
+        const face = nearest && this.faceRepository.findFace(ownerId, nearest.faceId);
+        if (!face)
+          throw new ApiError('NO_FACE', 'The person has no enrolled face', { imageIndex: 1 });
+        return decidePersonVerification(input, face, nearest.distance);
       };
+      return { inputs: [input], decideOutcome };
     });
   }
 
   recognizeFaces(context: CreationContext, image: Uint8Array): Promise<Operation> {
     return this.runner.runOperation(context, 'recognize', async () => {
       const input = await this.workers.runTask('embedFaces', image, MAX_FACE_COUNT);
-      return {
-        inputs: [input],
-        decideOutcome: () => decideRecognition(input, this.galleries.getGallery(context.ownerId)),
-      };
+      const comparisons = await this.galleries.compareFaces(context.ownerId, input.faces);
+      return { inputs: [input], decideOutcome: () => decideRecognition(input, comparisons) };
     });
   }
 
@@ -93,20 +94,5 @@ export class CheckService {
       const isRefusal = error instanceof ApiError && error.status < 500;
       throw isRefusal ? error.withDetails({ imageIndex }) : error;
     }
-  }
-
-  private compareWithPerson(
-    ownerId: string,
-    input: ProcessedImage<EmbeddedFace>,
-    personId: string,
-  ): CheckOutcome {
-    const gallery = this.galleries.getGallery(ownerId);
-    const [comparison] = gallery.compareEmbeddings([input.faces[0].embedding]);
-    const nearest = comparison.findNearestFace(id => id === personId);
-    if (!nearest) {
-      throw new ApiError('NO_FACE', 'This person has no enrolled face', { imageIndex: 1 });
-    }
-    const face = requireRecord(this.faceRepository.findFace(ownerId, nearest.faceId), 'Face');
-    return decidePersonVerification(input, face, nearest.distance);
   }
 }

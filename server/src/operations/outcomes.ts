@@ -1,6 +1,6 @@
 import type { Schemas } from '../http/types.js';
 import type { FaceRow } from '../people/FaceRepository.js';
-import type { Gallery, NearestFace } from '../people/Gallery.js';
+import type { GalleryComparison, NearestFace } from '../people/Gallery.js';
 import {
   calculateDistance,
   calculateMatchConfidence,
@@ -37,8 +37,10 @@ export function decidePersonVerification(
   };
 }
 
-export function decideRecognition(input: EmbeddedImage, gallery: Gallery): CheckOutcome {
-  const comparisons = gallery.compareEmbeddings(input.faces.map(face => face.embedding));
+export function decideRecognition(
+  input: EmbeddedImage,
+  comparisons: GalleryComparison[],
+): CheckOutcome {
   const faces: Schemas['RecognizedFace'][] = [];
   const matches: Match[] = [];
 
@@ -67,13 +69,14 @@ export function decideAnalysis(input: ProcessedImage<AnalyzedFace>): CheckOutcom
 /** A spoof names nobody: the person in a printed photo was not there. */
 export function decideLiveness(
   input: ProcessedImage<LivenessFace>,
-  gallery: Gallery,
+  comparison: GalleryComparison,
 ): CheckOutcome {
-  const { embedding, ...assessment } = input.faces[0];
+  const { box, score, confidence, verdict, subScores, challengePassed } = input.faces[0];
+  const assessment = { box, score, confidence, verdict, subScores, challengePassed };
   const resultJson = { ...describeImage(input), ...assessment };
-  if (assessment.verdict === 'spoof') return { result: { type: 'liveness', resultJson } };
+  if (verdict === 'spoof') return { result: { type: 'liveness', resultJson } };
 
-  const nearest = gallery.compareEmbeddings([embedding])[0].findNearestFace();
+  const nearest = comparison.findNearestFace();
   return {
     result: {
       type: 'liveness',

@@ -10,6 +10,7 @@ import { calculateMatchConfidence } from '../vision/matching.js';
 import type { WorkerPool } from '../workers/WorkerPool.js';
 import { findEnrollmentWarning } from './enrollmentWarning.js';
 import type { FaceRepository } from './FaceRepository.js';
+import type { GalleryComparison } from './Gallery.js';
 import type { GalleryCache } from './GalleryCache.js';
 import type { PersonRepository } from './PersonRepository.js';
 import { toFaceResponse } from './personResponse.js';
@@ -63,10 +64,12 @@ export class EnrollmentService {
       imageBytes,
     );
 
+    const [comparison] = await this.galleries.compareFaces(ownerId, [{ embedding }]);
+
     const face = await this.images.storeImages(ownerId, [{ image, faceBox: box }], ([faceId]) => {
       // Other requests can add faces or delete the person while the worker runs.
       this.assertBelowFaceLimit(ownerId, personId);
-      if (!overrideWarnings) this.assertNoWarning(ownerId, personId, embedding);
+      if (!overrideWarnings) this.assertNoWarning(ownerId, personId, comparison);
 
       const newFace = { faceId, personId, embedding };
       this.faceRepository.insertFace(ownerId, newFace, idempotencyKey);
@@ -84,8 +87,11 @@ export class EnrollmentService {
     }
   }
 
-  private assertNoWarning(ownerId: string, targetPersonId: string, embedding: Float32Array): void {
-    const [comparison] = this.galleries.getGallery(ownerId).compareEmbeddings([embedding]);
+  private assertNoWarning(
+    ownerId: string,
+    targetPersonId: string,
+    comparison: GalleryComparison,
+  ): void {
     const warning = findEnrollmentWarning(comparison, targetPersonId);
     if (!warning) return;
 

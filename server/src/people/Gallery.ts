@@ -1,53 +1,99 @@
+import { calculateDistanceMatrix } from '../vision/distanceMatrix.js';
 import { calculateDistance, EMBEDDING_LENGTH } from '../vision/matching.js';
 
-export interface GalleryFace {
+/** Rows that each allocation reserves for later enrolments. */
+const SPARE_ROW_COUNT = 64;
+
+interface FaceReference {
   faceId: string;
   personId: string;
+}
+
+export interface GalleryFace extends FaceReference {
   embedding: Float32Array;
 }
 
-export interface NearestFace {
-  faceId: string;
-  personId: string;
+export interface NearestFace extends FaceReference {
   distance: number;
 }
 
-/** The distances from one embedding to every face of a gallery. */
+/** Compares one embedding with the faces that the gallery holds at the time of each call. */
 export interface GalleryComparison {
   findNearestFace(includesPerson?: (personId: string) => boolean): NearestFace | undefined;
 }
 
-/** The embeddings of one account, held in memory for exhaustive search. */
+/** The embeddings of one account as a matrix with one row per face, for exhaustive search. */
 export class Gallery {
-  constructor(private faces: GalleryFace[]) {}
+  private matrix = new Float32Array();
+  /** A removed face leaves a gap. Rows are never reused, so earlier comparisons stay valid. */
+  private readonly facesByRow: (FaceReference | undefined)[] = [];
 
-  get byteLength(): number {
-    return (this.faces.length + 1) * EMBEDDING_LENGTH * Float32Array.BYTES_PER_ELEMENT;
+  constructor(faces: GalleryFace[]) {
+    this.allocateRows(faces.length);
+    for (const face of faces) this.addFace(face);
   }
 
-  addFace(face: GalleryFace): void {
-    this.faces.push(face);
+  get byteLength(): number {
+    return this.matrix.byteLength;
+  }
+
+  addFace({ faceId, personId, embedding }: GalleryFace): void {
+    const row = this.facesByRow.length;
+    if (row * EMBEDDING_LENGTH === this.matrix.length) this.allocateRows(row);
+    this.getRow(row).set(embedding);
+    this.facesByRow.push({ faceId, personId });
   }
 
   removeFaces(faceIds: string[]): void {
-    this.faces = this.faces.filter(face => !faceIds.includes(face.faceId));
+    for (const [row, face] of this.facesByRow.entries()) {
+      if (face && faceIds.includes(face.faceId)) {
+        this.getRow(row).fill(0);
+        this.facesByRow[row] = undefined;
+      }
+    }
   }
 
-  compareEmbeddings(embeddings: Float32Array[]): GalleryComparison[] {
-    return embeddings.map(embedding => {
-      const distances = this.faces.map(face => calculateDistance(face.embedding, embedding));
+  async compareEmbeddings(embeddings: Float32Array[]): Promise<GalleryComparison[]> {
+    const rowCount = this.facesByRow.length;
+    const distances = await calculateDistanceMatrix(
+      Float32Array.from(embeddings.flatMap(embedding => [...embedding])),
+      this.matrix.subarray(0, rowCount * EMBEDDING_LENGTH),
+    );
+
+    return embeddings.map((embedding, index) => {
+      // A face that was enrolled after the matrix product has no entry in `distances`.
+      const getDistance = (row: number) =>
+        row < rowCount
+          ? distances[index * rowCount + row]
+          : calculateDistance(this.getRow(row), embedding);
       return {
-        findNearestFace: (includesPerson = () => true) => {
-          let nearest: NearestFace | undefined;
-          this.faces.forEach(({ faceId, personId }, index) => {
-            const distance = distances[index];
-            if (distance < (nearest?.distance ?? Infinity) && includesPerson(personId)) {
-              nearest = { faceId, personId, distance };
-            }
-          });
-          return nearest;
-        },
+        findNearestFace: includesPerson => this.findNearestFace(getDistance, includesPerson),
       };
     });
+  }
+
+  private findNearestFace(
+    getDistance: (row: number) => number,
+    includesPerson: (personId: string) => boolean = () => true,
+  ): NearestFace | undefined {
+    let nearest: NearestFace | undefined;
+    for (let row = 0; row < this.facesByRow.length; row++) {
+      const face = this.facesByRow[row];
+      const distance = getDistance(row);
+      if (face && distance < (nearest?.distance ?? Infinity) && includesPerson(face.personId)) {
+        nearest = { ...face, distance };
+      }
+    }
+    return nearest;
+  }
+
+  private getRow(row: number): Float32Array {
+    return this.matrix.subarray(row * EMBEDDING_LENGTH, (row + 1) * EMBEDDING_LENGTH);
+  }
+
+  private allocateRows(rowCount: number): void {
+    const matrix = new Float32Array((rowCount + SPARE_ROW_COUNT) * EMBEDDING_LENGTH);
+    matrix.set(this.matrix);
+    this.matrix = matrix;
   }
 }

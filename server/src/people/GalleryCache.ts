@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { FaceRepository } from './FaceRepository.js';
-import { Gallery } from './Gallery.js';
+import { Gallery, type GalleryComparison } from './Gallery.js';
 
 const MAX_CACHE_BYTES = 512 * 1024 * 1024;
 
@@ -14,8 +14,14 @@ export class GalleryCache {
 
   constructor(private readonly faceRepository: FaceRepository) {}
 
-  getGallery(ownerId: string): Gallery {
-    return this.galleriesByOwnerId.memo(ownerId);
+  /** Returns one comparison for each of `faces`. */
+  compareFaces(
+    ownerId: string,
+    faces: { embedding: Float32Array }[],
+  ): Promise<GalleryComparison[]> {
+    return this.galleriesByOwnerId
+      .memo(ownerId)
+      .compareEmbeddings(faces.map(face => face.embedding));
   }
 
   /** Does nothing when the gallery is not cached, because the next read loads the change. */

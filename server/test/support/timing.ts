@@ -1,0 +1,26 @@
+import { onTestFinished, vi } from 'vitest';
+import type { TestServer } from './testServer.js';
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** Moves `Date` forward until the end of the test. Timers keep running in real time. */
+export function advanceClock(durationMs: number): void {
+  vi.setSystemTime(Date.now() + durationMs);
+  onTestFinished(() => void vi.useRealTimers());
+}
+
+export function runInParallel<Result>(count: number, action: (index: number) => Promise<Result>) {
+  return Promise.all(Array.from({ length: count }, (_, index) => action(index)));
+}
+
+/** Runs `action` after the next worker task finishes and before its caller receives the result. */
+export function runDuringNextTask(server: TestServer, action: () => Promise<unknown>): void {
+  const { workers } = server.instance;
+  const runTask = workers.runTask.bind(workers);
+  vi.spyOn(workers, 'runTask').mockImplementationOnce(async (...parameters) => {
+    const result = await runTask(...parameters);
+    await action();
+    return result;
+  });
+}
