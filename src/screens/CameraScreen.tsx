@@ -4,6 +4,7 @@ import { Button } from '../components/Button';
 import { CameraLayout } from '../components/camera/CameraLayout';
 import { CameraPanel } from '../components/camera/CameraPanel';
 import { FaceGuide } from '../components/camera/FaceGuide';
+import { HeaderScrim } from '../components/camera/HeaderScrim';
 import { STARTING_PROMPT } from '../components/camera/prompts';
 import { ShutterButton } from '../components/camera/ShutterButton';
 import { IconButton } from '../components/IconButton';
@@ -35,7 +36,7 @@ export function CameraScreen({ route }: StackScreenProps<'Camera'>) {
       permissionRationale="Likeness needs the camera to photograph a face."
       fallbackAction={<Button {...galleryProps} variant="secondary" />}
     >
-      {isSingleFace && <FaceGuide isHighlighted={isRunning} />}
+      {isSingleFace ? <FaceGuide isHighlighted={isRunning} /> : <HeaderScrim />}
       <CameraPanel>
         <AppText variant="detail" tone="secondary" isCentered>
           {isRunning ? advice : STARTING_PROMPT.title}

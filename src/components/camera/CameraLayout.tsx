@@ -9,14 +9,13 @@ import { OfflineBanner } from '../OfflineBanner';
 import { Screen } from '../Screen';
 import { StackHeader } from '../StackHeader';
 import { CameraUnavailable, type CameraUnavailableProps } from './CameraUnavailable';
-import { HeaderScrim } from './HeaderScrim';
 import { PreviewArea } from './PreviewArea';
 
 interface CameraLayoutProps extends CameraUnavailableProps {
   title: string;
   camera: CameraSession;
   hasFrameOutput?: boolean;
-  /** A `FaceGuide` and a `CameraPanel`. State kept in them does not re-render the preview. */
+  /** A `FaceGuide` or a `HeaderScrim`, and a `CameraPanel`. */
   children: ReactNode;
 }
 
@@ -65,7 +64,6 @@ export function CameraLayout({
         )}
       </PreviewArea>
       <View style={[styles.controls, { paddingTop: insets.top }]}>
-        <HeaderScrim />
         {header}
         <OfflineBanner />
       </View>

@@ -6,14 +6,21 @@ import { colors, radii, spacing } from '../../config/theme';
 /** Without the bottom safe area. */
 export const MIN_PANEL_HEIGHT = 136;
 
+interface CameraPanelProps {
+  children: ReactNode;
+  /** Buttons that stay in view below the scrolling content. */
+  actions?: ReactNode;
+}
+
 /** The rounded bottom panel. With large text it scrolls, and leaves room for the face. */
-export function CameraPanel({ children }: { children: ReactNode }) {
+export function CameraPanel({ children, actions }: CameraPanelProps) {
   const paddingBottom = useSafeAreaInsets().bottom;
   return (
-    <View style={[styles.panel, { paddingBottom }]}>
+    <View style={[styles.panel, { paddingBottom, minHeight: paddingBottom + MIN_PANEL_HEIGHT }]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
+      {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
 }
@@ -27,10 +34,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   content: {
-    minHeight: MIN_PANEL_HEIGHT,
+    flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.lg,
     padding: spacing.screen,
     paddingBottom: spacing.lg,
   },
+  actions: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
 });

@@ -38,7 +38,7 @@ export const FaceGuide = memo(function FaceGuide({
             <Path
               d={formatScrimPath(oval)}
               fill={colors.background}
-              fillOpacity={0.6}
+              fillOpacity={0.7}
               fillRule="evenodd"
             />
             <Path

@@ -13,9 +13,9 @@ import { ServerButton } from '../ServerButton';
 import { CameraPanel } from './CameraPanel';
 import { CameraPrompt } from './CameraPrompt';
 import { FaceGuide } from './FaceGuide';
-import { getLivenessPrompt } from './livenessPrompts';
+import { getLivenessHint, getLivenessPrompt } from './livenessPrompts';
 import { getWaitingPrompt, HINT_PROMPTS } from './prompts';
-import { SubmissionError } from './SubmissionError';
+import { SubmissionErrorPanel } from './SubmissionErrorPanel';
 
 /** The subject's left is the screen's left only in the mirrored front preview. */
 const SCREEN_SIDES: Record<CameraFacing, Record<Side, Side>> = {
@@ -40,7 +40,8 @@ export function LivenessOverlay({ camera }: { camera: CameraSession }) {
   const { session, error, resendRequest, restartCheck } = useLivenessCheck(camera);
   const isOnline = useIsOnline();
   const isTracking = session.phase === 'positioning' || session.phase === 'challenge';
-  const hint = useDebouncedValue(isTracking ? session.hint : null);
+  const isInterrupted = session.phase === 'interrupted';
+  const hint = useDebouncedValue(getLivenessHint(session));
   const problemPrompt = getWaitingPrompt(camera, isOnline) ?? (hint && HINT_PROMPTS[hint]);
   const prompt = (isTracking && problemPrompt) || getLivenessPrompt(session, camera.facing);
   const turnProgress = getTurnProgress(session);
@@ -52,20 +53,20 @@ export function LivenessOverlay({ camera }: { camera: CameraSession }) {
         progress={turnProgress / TURN_COUNT}
         arrowSide={getArrowSide(session, camera.facing)}
       />
-      <CameraPanel>
-        {error ? (
-          <SubmissionError error={error} onResend={resendRequest} onRestart={restartCheck} />
-        ) : (
-          <>
-            <CameraPrompt {...prompt} />
-            {session.phase === 'interrupted' ? (
+      {error ? (
+        <SubmissionErrorPanel error={error} onResend={resendRequest} onRestart={restartCheck} />
+      ) : (
+        <CameraPanel
+          actions={
+            isInterrupted && (
               <ServerButton label="Try again" icon="rotate-cw" onPress={restartCheck} />
-            ) : (
-              <TurnSteps turnProgress={turnProgress} />
-            )}
-          </>
-        )}
-      </CameraPanel>
+            )
+          }
+        >
+          <CameraPrompt {...prompt} />
+          {!isInterrupted && <TurnSteps turnProgress={turnProgress} />}
+        </CameraPanel>
+      )}
     </>
   );
 }

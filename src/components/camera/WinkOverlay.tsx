@@ -3,36 +3,46 @@ import type { CameraSession } from '../../hooks/useCameraSession';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useWinkCapture } from '../../hooks/useWinkCapture';
-import type { Schemas } from '../../types/api';
-import { formatPercentage } from '../../services/results/formatFigures';
-import { Button } from '../Button';
 import { CameraPanel } from './CameraPanel';
 import { CameraPrompt } from './CameraPrompt';
 import { EyeMeters } from './EyeMeters';
 import { FaceGuide } from './FaceGuide';
 import { PreviewArea } from './PreviewArea';
 import { getWaitingPrompt, HINT_PROMPTS, type Prompt } from './prompts';
-import { SubmissionError } from './SubmissionError';
+import { SubmissionErrorPanel } from './SubmissionErrorPanel';
+import { WinkVerdictPanel } from './WinkVerdictPanel';
 
 const WINK_PROMPT: Prompt = { title: 'Wink with one eye', advice: 'The photo is taken for you.' };
-
-function getCapturePrompt(result: Schemas['WinkResult'] | undefined): Prompt {
-  if (!result) {
-    return { title: 'Checking the wink', advice: 'You can open your eye now.', isBusy: true };
-  }
-  const confidence = `${formatPercentage(result.confidence)} confidence`;
-  return result.confirmed
-    ? { title: 'Confirmed', advice: confidence }
-    : { title: 'Not confirmed', advice: `${confidence}. Keep the other eye wide open.` };
-}
+const CHECKING_PROMPT: Prompt = {
+  title: 'Checking the wink',
+  advice: 'You can open your eye now.',
+  isBusy: true,
+};
 
 /** Holds the state that changes with every frame, so that the preview does not re-render. */
 export function WinkOverlay({ camera }: { camera: CameraSession }) {
   const { session, result, error, resendRequest, restartCapture } = useWinkCapture(camera);
   const { capturedUri, ratios } = session;
   const hint = useDebouncedValue(session.hint);
-  const trackingPrompt =
-    getWaitingPrompt(camera, useIsOnline()) ?? (hint ? HINT_PROMPTS[hint] : WINK_PROMPT);
+  const isOnline = useIsOnline();
+
+  function renderPanel() {
+    if (error) {
+      return (
+        <SubmissionErrorPanel error={error} onResend={resendRequest} onRestart={restartCapture} />
+      );
+    }
+    if (result) {
+      return <WinkVerdictPanel result={result} facing={camera.facing} onRestart={restartCapture} />;
+    }
+    const prompt = getWaitingPrompt(camera, isOnline) ?? (hint ? HINT_PROMPTS[hint] : WINK_PROMPT);
+    return (
+      <CameraPanel>
+        <CameraPrompt {...(capturedUri ? CHECKING_PROMPT : prompt)} />
+        <EyeMeters ratios={ratios} facing={camera.facing} />
+      </CameraPanel>
+    );
+  }
 
   return (
     <>
@@ -46,19 +56,7 @@ export function WinkOverlay({ camera }: { camera: CameraSession }) {
         </PreviewArea>
       )}
       <FaceGuide isHighlighted={ratios !== null} />
-      <CameraPanel>
-        {error ? (
-          <SubmissionError error={error} onResend={resendRequest} onRestart={restartCapture} />
-        ) : (
-          <>
-            <CameraPrompt {...(capturedUri ? getCapturePrompt(result) : trackingPrompt)} />
-            <EyeMeters ratios={result ?? ratios} facing={camera.facing} />
-            {result?.confirmed === false && (
-              <Button label="Try again" icon="rotate-cw" onPress={restartCapture} />
-            )}
-          </>
-        )}
-      </CameraPanel>
+      {renderPanel()}
     </>
   );
 }

@@ -6,6 +6,7 @@ import {
   type Challenge,
 } from '../../services/tracking/headTurnChallenge';
 import type { InterruptionReason, LivenessSession } from '../../services/tracking/livenessSession';
+import type { PositioningHint } from '../../services/tracking/positioning';
 import type { Prompt } from './prompts';
 
 const INTERRUPTION_CAUSES: Record<InterruptionReason, string> = {
@@ -35,6 +36,14 @@ function getChallengePrompt(challenge: Challenge, facing: CameraFacing): Prompt 
     title: `${instruction} ${expectedPose}`,
     advice: `Step ${turnCount + 1} of ${TURN_COUNT}`,
   };
+}
+
+export function getLivenessHint(session: LivenessSession): PositioningHint | null {
+  if (session.phase === 'challenge' && session.challenge.expectedPose === 'center') {
+    // A head that has turned into profile is not detected, and the prompt already corrects that.
+    return session.hint === 'noFace' ? null : session.hint;
+  }
+  return 'hint' in session ? session.hint : null;
 }
 
 export function getLivenessPrompt(session: LivenessSession, facing: CameraFacing): Prompt {

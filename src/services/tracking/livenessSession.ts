@@ -6,10 +6,10 @@ import type { StreamFrame } from './types';
 
 /** Wider than the limits for the frontal photo, because a turn changes a face's size and light. */
 const CHALLENGE_FRAMING_LIMITS: FramingLimits = { minFaceSize: 0.15, minLuminance: 40 };
-/** The time allowed for one sequence of turns. */
+/** The time allowed for one sequence of turns. Time with a framing problem is not counted. */
 const CHALLENGE_TIMEOUT_MS = 15_000;
-/** With more time than this lost to framing problems, a timeout is no evidence of a spoof. */
-const MAX_UNUSABLE_DURATION_MS = 4000;
+/** More time than this with a framing problem interrupts the challenge. */
+const MAX_UNUSABLE_DURATION_MS = 6000;
 
 export type InterruptionReason =
   FramingProblem | 'slowConnection' | 'offline' | 'focusLost' | 'cameraSwitched';
@@ -90,12 +90,14 @@ export function listLivenessFiles(session: LivenessSession): string[] {
 function measureConditions(session: ChallengePhase, frame: StreamFrame): ChallengePhase {
   const { tracking, deliveredAt } = frame;
   const hint = tracking ? findFramingProblem(tracking, CHALLENGE_FRAMING_LIMITS) : session.hint;
+  const unusableMs = hint ? deliveredAt - session.lastFrameAt : 0;
   return {
     ...session,
     hint,
     frameRate: updateFrameRate(session.frameRate, frame),
     lastFrameAt: deliveredAt,
-    unusableDurationMs: session.unusableDurationMs + (hint ? deliveredAt - session.lastFrameAt : 0),
+    expiresAt: session.expiresAt + unusableMs,
+    unusableDurationMs: session.unusableDurationMs + unusableMs,
   };
 }
 
@@ -120,14 +122,13 @@ function applyPose(
 
 function resolvePhase(session: ChallengePhase): LivenessSession {
   const { photoUri, challenge, hint } = session;
-  const isExpired = session.lastFrameAt >= session.expiresAt;
   if (session.frameRate.isSlow) {
     return { phase: 'interrupted', reason: 'slowConnection' };
   }
-  if (hint && (isExpired || session.unusableDurationMs > MAX_UNUSABLE_DURATION_MS)) {
+  if (hint && session.unusableDurationMs > MAX_UNUSABLE_DURATION_MS) {
     return { phase: 'interrupted', reason: hint };
   }
-  if (isExpired || challenge.status !== 'running') {
+  if (session.lastFrameAt >= session.expiresAt || challenge.status !== 'running') {
     return { phase: 'finished', photoUri, challenge };
   }
   return session;

@@ -104,6 +104,13 @@ test('a face that is lost briefly gets a hint and the challenge continues', () =
   expect(session).toMatchObject({ phase: 'challenge', hint: 'noFace' });
 });
 
+test('time in the dark is not taken from the 15 s', () => {
+  const feeder = startSession();
+  feeder.feedFrames(repeatTracking(DARK, 50));
+
+  expect(feeder.feedFrames(repeatTracking(FRONTAL, 149)).phase).toBe('challenge');
+});
+
 test('a turn in a dark frame is not collected', () => {
   const darkTurn = buildTrackedFrame({ noseOffsetRatio: 0.3, meanLuminance: 15 });
 
