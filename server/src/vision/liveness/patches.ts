@@ -1,0 +1,43 @@
+import type { RgbImage } from '../decoding.js';
+import { clamp, createBoxCrop, getBoxCenter, type Crop } from '../geometry.js';
+import { sampleTensor } from '../sampling.js';
+import type { Box, ImageSize } from '../types.js';
+
+/** A square image as YCbCr planes. Luma is from 0 to 255, and the chroma of grey is 0. */
+export interface Patch {
+  luma: Float32Array;
+  blueChroma: Float32Array;
+  redChroma: Float32Array;
+}
+
+export function samplePatch(image: RgbImage, crop: Crop, size: number): Patch {
+  const { data } = sampleTensor(image, crop, {
+    width: size,
+    height: size,
+    channelOrder: 'rgb',
+    mean: 0,
+    scale: 1,
+    antialias: true,
+  });
+  const [red, green, blue] = [0, 1, 2].map(channel =>
+    data.subarray(channel * size ** 2, (channel + 1) * size ** 2),
+  );
+  const luma = red.map(
+    (value, index) => 0.299 * value + 0.587 * green[index] + 0.114 * blue[index],
+  );
+  return {
+    luma,
+    blueChroma: blue.map((value, index) => 0.564 * (value - luma[index])),
+    redChroma: red.map((value, index) => 0.713 * (value - luma[index])),
+  };
+}
+
+/** Returns `box` enlarged by `scale`, cut to the image's size and moved inside the image. */
+export function createContextCrop(image: ImageSize, box: Box, scale: number): Crop {
+  const center = getBoxCenter(box);
+  const w = Math.min(box.w * scale, image.width);
+  const h = Math.min(box.h * scale, image.height);
+  const x = clamp(center.x - w / 2, 0, image.width - w);
+  const y = clamp(center.y - h / 2, 0, image.height - h);
+  return createBoxCrop({ x, y, w, h });
+}
