@@ -8,6 +8,9 @@ export interface Sample<Label> {
   weight?: number;
 }
 
+/** One value for all features, or one for each feature. */
+export type L2Penalty = number | number[];
+
 const MAX_ITERATION_COUNT = 100;
 const STEP_TOLERANCE = 1e-7;
 
@@ -31,9 +34,11 @@ export function buildDesignMatrix(samples: Sample<unknown>[]) {
 }
 
 /** Hessian of `l2Penalty / 2 × |weights|²`. The bias, which comes last, is not penalised. */
-export function buildPenaltyMatrix(coefficientCount: number, l2Penalty: number): Matrix {
-  const biasIndex = coefficientCount - 1;
-  return Matrix.eye(coefficientCount, coefficientCount, l2Penalty).set(biasIndex, biasIndex, 0);
+export function buildPenaltyMatrix(coefficientCount: number, l2Penalty: L2Penalty): Matrix {
+  const penalties = Array.isArray(l2Penalty)
+    ? l2Penalty
+    : new Array<number>(coefficientCount - 1).fill(l2Penalty);
+  return Matrix.diag([...penalties, 0]);
 }
 
 /** `coefficients` has one row for each class except class 0. The step has the same shape. */
@@ -79,7 +84,7 @@ function computeNewtonStep(
 export function fitMultinomialRegression(
   samples: Sample<number>[],
   classCount: number,
-  l2Penalty: number,
+  l2Penalty: L2Penalty,
 ): LinearModel[] {
   const { design, toLinearModel } = buildDesignMatrix(samples);
   const penalty = buildPenaltyMatrix(design.columns, l2Penalty);
@@ -96,7 +101,10 @@ export function fitMultinomialRegression(
 }
 
 /** Binary case of `fitMultinomialRegression`. The model's output is the logit of `label: true`. */
-export function fitLogisticRegression(samples: Sample<boolean>[], l2Penalty: number): LinearModel {
+export function fitLogisticRegression(
+  samples: Sample<boolean>[],
+  l2Penalty: L2Penalty,
+): LinearModel {
   const indexedSamples = samples.map(sample => ({ ...sample, label: Number(sample.label) }));
   return fitMultinomialRegression(indexedSamples, 2, l2Penalty)[1];
 }

@@ -36,6 +36,14 @@ describe('fitLogisticRegression', () => {
     expect(highPenaltyWeight).toBeLessThan(lowPenaltyWeight);
   });
 
+  it('applies a separate l2Penalty to each feature', () => {
+    const samples = [-2, -1, 1, 2].map(value => ({ features: [value, value], label: value > 0 }));
+
+    const { weights } = fitLogisticRegression(samples, [1, 4]);
+
+    expect(weights[0] / weights[1]).toBeCloseTo(4, 6);
+  });
+
   it('predicts the base rate from a constant feature', () => {
     const samples = [true, true, true, false].map(label => ({ features: [7], label }));
 
