@@ -21,7 +21,10 @@ const HUMAN_MODELS: Record<string, ModelSignature> = {
   },
   facemesh: {
     inputShape: [1, 3, 192, 192],
-    outputs: { coordinates: 'Identity_2', faceProbability: 'Identity_1' },
+    outputs: {
+      coordinates: 'Identity_2',
+      faceLogit: 'StatefulPartitionedCall/model_1/conv2d_31/BiasAdd',
+    },
   },
   iris: { inputShape: [1, 3, 64, 64], outputs: { coordinates: 'Identity' } },
   faceres: {

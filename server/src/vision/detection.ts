@@ -1,6 +1,6 @@
 import { findCandidates, suppressOverlaps } from './candidates.js';
 import type { RgbImage } from './decoding.js';
-import { calculateBounds, clampBox } from './geometry.js';
+import { calculateBounds, clampBox, type RotatedSquare } from './geometry.js';
 import { fitMesh, type Mesh } from './mesh.js';
 import type { Box } from './types.js';
 
@@ -11,7 +11,7 @@ export interface DetectedFace extends Mesh {
 export interface DetectionOptions {
   /** The default rejects animals and patterns. A lower value keeps more strongly turned faces. */
   minMeshProbability?: number;
-  /** Skips the slower passes that run when the first finds no face. */
+  /** Skips the slower searches for small faces and for upside-down faces. */
   skipFallbackPasses?: boolean;
   /** Stops at the largest candidate that is a face, which saves fitting a mesh to the others. */
   largestOnly?: boolean;
@@ -19,6 +19,10 @@ export interface DetectionOptions {
 
 const DETECTOR_SIZE = 256;
 const SMALL_FACE_DETECTOR_SIZE = 640;
+const MIN_COARSE_MESH_PROBABILITY = 0.5;
+const MIN_MESH_PROBABILITY = 0.999;
+/** A mesh that is fitted the wrong way up stays below this probability. */
+const CERTAIN_MESH_PROBABILITY = 1 - 1e-6;
 
 /** Returns every face in `image`, largest first. */
 export async function detectFaces(
@@ -30,20 +34,41 @@ export async function detectFaces(
   return runDetectionPass(image, SMALL_FACE_DETECTOR_SIZE, options);
 }
 
-async function runDetectionPass(
-  image: RgbImage,
-  inputSize: number,
-  { minMeshProbability = 0.999, largestOnly }: DetectionOptions,
-) {
+async function runDetectionPass(image: RgbImage, inputSize: number, options: DetectionOptions) {
+  const { minMeshProbability = MIN_MESH_PROBABILITY, skipFallbackPasses, largestOnly } = options;
   const faces: DetectedFace[] = [];
-  for (const candidate of sortLargestFirst(await findCandidates(image, inputSize))) {
-    const coarseMesh = await fitMesh(image, candidate.square);
-    const mesh = await fitMesh(image, coarseMesh.square);
-    if (mesh.probability < minMeshProbability) continue;
+  for (const { square } of sortLargestFirst(await findCandidates(image, inputSize))) {
+    const initialMesh = await refineMesh(image, await fitMesh(image, square));
+    const mesh = skipFallbackPasses
+      ? initialMesh
+      : await correctOrientation(image, square, initialMesh);
+    if (!mesh || mesh.probability < minMeshProbability) continue;
     faces.push({ ...mesh, box: clampBox(calculateBounds(mesh.landmarks), image) });
     if (largestOnly) break;
   }
   return sortLargestFirst(suppressOverlaps(faces));
+}
+
+/** The mesh's own square frames the face better than the detector's, so a second fit is closer. */
+function refineMesh(image: RgbImage, mesh: Mesh): Promise<Mesh> {
+  return fitMesh(image, mesh.square);
+}
+
+/**
+ * The detector reports an upside-down face as upright, and a mesh fitted that way up gives a wrong
+ * embedding. Returns the best fit of the four orientations, or null when that is ambiguous.
+ */
+async function correctOrientation(image: RgbImage, square: RotatedSquare, initialMesh: Mesh) {
+  if (initialMesh.probability >= CERTAIN_MESH_PROBABILITY) return initialMesh;
+  let isAmbiguous = false;
+  for (const rotation of [Math.PI, Math.PI / 2, -Math.PI / 2]) {
+    const coarseMesh = await fitMesh(image, { ...square, angle: square.angle + rotation });
+    if (coarseMesh.probability < MIN_COARSE_MESH_PROBABILITY) continue;
+    const mesh = await refineMesh(image, coarseMesh);
+    if (mesh.probability >= CERTAIN_MESH_PROBABILITY) return mesh;
+    isAmbiguous ||= mesh.probability > Math.max(initialMesh.probability, MIN_MESH_PROBABILITY);
+  }
+  return isAmbiguous ? null : initialMesh;
 }
 
 function sortLargestFirst<Item extends { box: Box }>(items: Item[]): Item[] {

@@ -1,3 +1,4 @@
+import { computeSigmoid } from './attributes/linearModel.js';
 import type { RgbImage } from './decoding.js';
 import { createSquareCrop, mapCropToImage, type RotatedSquare } from './geometry.js';
 import { calculateFaceSquare, type Landmark } from './landmarks.js';
@@ -26,7 +27,7 @@ const INPUT_FORMAT: TensorFormat = {
 /** Fits the face mesh to the face that is approximately in `square`. */
 export async function fitMesh(image: RgbImage, square: RotatedSquare): Promise<Mesh> {
   const crop = createSquareCrop(square, CROP_SCALE);
-  const { coordinates, faceProbability } = await runModel(
+  const { coordinates, faceLogit } = await runModel(
     'facemesh',
     sampleTensor(image, crop, INPUT_FORMAT),
   );
@@ -39,5 +40,9 @@ export async function fitMesh(image: RgbImage, square: RotatedSquare): Promise<M
     });
     landmarks.push({ x, y, z: coordinates[index + 2] * depthScale });
   }
-  return { landmarks, square: calculateFaceSquare(landmarks), probability: faceProbability[0] };
+  return {
+    landmarks,
+    square: calculateFaceSquare(landmarks),
+    probability: computeSigmoid(faceLogit[0]),
+  };
 }

@@ -5,7 +5,7 @@ import { MODEL_DIRECTORY } from './modelFiles.js';
 
 // ONNX Runtime reads this variable when it loads, so a static import would come too early.
 process.env.ORT_DISABLE_TELEMETRY = '1';
-const onnxRuntime = await import('onnxruntime-node');
+export const onnxRuntime = await import('onnxruntime-node');
 
 /** The worker pool supplies the parallelism, so each session uses one thread. */
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
@@ -13,7 +13,7 @@ const SESSION_OPTIONS: InferenceSession.SessionOptions = {
   interOpNumThreads: 1,
 };
 
-export interface ImageTensor {
+export interface Tensor {
   data: Float32Array;
   /** For an image, [1, channels, height, width]. */
   shape: number[];
@@ -26,7 +26,7 @@ const sessions = new Map<string, Promise<InferenceSession>>();
 /** Runs models/`modelName`.onnx, loading it on first use, and returns its outputs by name. */
 export async function runModel(
   modelName: string,
-  ...inputs: ImageTensor[]
+  ...inputs: Tensor[]
 ): Promise<Record<string, Float32Array>> {
   const session = await getSession(modelName);
   const outputs = await session.run(
@@ -62,7 +62,7 @@ function getSession(modelName: string): Promise<InferenceSession> {
   return session;
 }
 
-function createWarmUpInput(input: InferenceSession.ValueMetadata): ImageTensor {
+function createWarmUpInput(input: InferenceSession.ValueMetadata): Tensor {
   if (!input.isTensor) throw new Error(`Model input ${input.name} is not a tensor`);
   const shape = input.shape.map((size, axis) => {
     if (typeof size === 'number') return size;

@@ -1,6 +1,6 @@
 import type { RgbImage } from './decoding.js';
 import { clamp, mapCropToImage, type Crop } from './geometry.js';
-import type { ImageTensor } from './models.js';
+import type { Tensor } from './models.js';
 
 /** A model's input format. Each value is (pixel − mean) × scale, with pixels from 0 to 255. */
 export interface TensorFormat {
@@ -17,7 +17,7 @@ export interface TensorFormat {
 const MAX_SAMPLES_PER_AXIS = 3;
 
 /** Resamples `crop` bilinearly into an NCHW tensor. Pixels outside the image are black. */
-export function sampleTensor(image: RgbImage, crop: Crop, format: TensorFormat): ImageTensor {
+export function sampleTensor(image: RgbImage, crop: Crop, format: TensorFormat): Tensor {
   const { width, height, channelOrder, mean, scale, antialias } = format;
   const planeSize = width * height;
   const reduction = Math.hypot(crop.xAxis.x, crop.xAxis.y) / width;

@@ -10,7 +10,7 @@ export async function createStorableImage(
   { pixels, width, height }: RgbImage,
 ): Promise<StorableImage> {
   const jpeg = await sharp(pixels, { raw: { width, height, channels: 3 } })
-    .jpeg({ quality: JPEG_QUALITY })
+    .jpeg({ quality: JPEG_QUALITY, optimizeCoding: false })
     .toBuffer();
   return { jpeg, width, height };
 }
