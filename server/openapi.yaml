@@ -231,7 +231,7 @@ paths:
                 image: { type: string, format: binary }
                 consent:
                   type: boolean
-                  description: Anything but true answers CONSENT_REQUIRED.
+                  description: False or absent answers CONSENT_REQUIRED.
                 overrideWarnings:
                   type: boolean
                   description: Saves despite PERSON_MISMATCH or POSSIBLE_DUPLICATE.
@@ -358,7 +358,7 @@ paths:
                 image: { type: string, format: binary }
                 challengeDirections:
                   type: array
-                  description: The three turns that the subject was asked for.
+                  description: The three turns that the subject was asked for, to both sides.
                   minItems: 3
                   maxItems: 3
                   items: { $ref: '#/components/schemas/Side' }
@@ -431,7 +431,7 @@ components:
     Search:
       name: search
       in: query
-      description: Ignores case. `%` and `_` are ordinary characters.
+      description: Ignores case and accents. `%` and `_` are ordinary characters.
       allowReserved: true
       allowEmptyValue: true
       schema: { type: string, maxLength: 240 }
@@ -548,7 +548,7 @@ components:
         imageIndex: { $ref: '#/components/schemas/ImageIndex' }
         operationId:
           type: string
-          description: The failed operation that logs this refusal.
+          description: The failed operation that logs this error.
         person: { $ref: '#/components/schemas/ConflictingPerson' }
 
     ImageIndex:
@@ -894,11 +894,19 @@ components:
         createdAt: { type: string, format: date-time }
         confidence: { $ref: '#/components/schemas/Confidence' }
         distance: { $ref: '#/components/schemas/Distance' }
-        matchedPersonIds: { type: array, items: { type: string } }
-        matchedNames: { type: array, items: { type: string } }
+        matchedPersonIds:
+          type: array
+          description: Omits deleted people. A verification lists its person even without a match.
+          items: { type: string }
+        matchedNames:
+          type: array
+          description: Current names, with "Deleted person" for each deleted one.
+          items: { type: string }
         inputImageRefs:
           type: array
-          description: Empty when the operation failed, and after a matched person is deleted.
+          description: |
+            The uploaded photos, without challenge frames. Empty when the operation failed, and
+            after a matched person is deleted.
           items: { type: string }
 
     CompletedOperation:

@@ -23,7 +23,7 @@ CREATE TABLE `faces` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `faces_idempotency_key` ON `faces` (`owner_id`,`idempotency_key`);--> statement-breakpoint
 CREATE INDEX `faces_person` ON `faces` (`person_id`,`owner_id`,`created_at`);--> statement-breakpoint
-CREATE INDEX `faces_embedding_version` ON `faces` (`embedding_version`);--> statement-breakpoint
+CREATE INDEX `faces_embedding_version` ON `faces` (`embedding_version`,`owner_id`);--> statement-breakpoint
 CREATE TABLE `images` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,
@@ -56,13 +56,12 @@ CREATE TABLE `operation_matches` (
 	PRIMARY KEY(`operation_id`, `face_index`, `is_alternative`),
 	FOREIGN KEY (`operation_id`) REFERENCES `operations`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE set null,
-	FOREIGN KEY (`face_id`) REFERENCES `faces`(`id`) ON UPDATE no action ON DELETE set null,
-	FOREIGN KEY (`owner_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
+	FOREIGN KEY (`face_id`) REFERENCES `faces`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
 CREATE INDEX `operation_matches_person` ON `operation_matches` (`person_id`);--> statement-breakpoint
 CREATE INDEX `operation_matches_face` ON `operation_matches` (`face_id`);--> statement-breakpoint
-CREATE INDEX `operation_matches_search` ON `operation_matches` (`owner_id`,`is_alternative`,`created_at`,`operation_id`,`type`,`person_id`);--> statement-breakpoint
+CREATE INDEX `operation_matches_search` ON `operation_matches` (`is_alternative`,`owner_id`,`created_at`,`operation_id`,`type`,`person_id`);--> statement-breakpoint
 CREATE TABLE `operations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,

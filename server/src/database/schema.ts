@@ -118,7 +118,7 @@ export const faces = sqliteTable(
   table => [
     uniqueIndex('faces_idempotency_key').on(table.ownerId, table.idempotencyKey),
     index('faces_person').on(table.personId, table.ownerId, table.createdAt),
-    index('faces_embedding_version').on(table.embeddingVersion),
+    index('faces_embedding_version').on(table.embeddingVersion, table.ownerId),
   ],
 );
 
@@ -156,7 +156,7 @@ export const operationMatches = sqliteTable(
     personId: text('person_id').references(() => people.id, { onDelete: 'set null' }),
     faceId: text('face_id').references(() => faces.id, { onDelete: 'set null' }),
     // Copied from the operation, so that one index answers a filtered name search.
-    ownerId: createOwnerIdColumn(),
+    ownerId: text('owner_id').notNull(),
     type: text('type').$type<Schemas['OperationType']>().notNull(),
     createdAt: createTimestampColumn('created_at'),
   },
@@ -164,9 +164,10 @@ export const operationMatches = sqliteTable(
     primaryKey({ columns: [table.operationId, table.faceIndex, table.isAlternative] }),
     index('operation_matches_person').on(table.personId),
     index('operation_matches_face').on(table.faceId),
+    // With `ownerId` first, SQLite would also scan this index for lookups by `operationId`.
     index('operation_matches_search').on(
-      table.ownerId,
       table.isAlternative,
+      table.ownerId,
       table.createdAt,
       table.operationId,
       table.type,

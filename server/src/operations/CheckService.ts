@@ -5,10 +5,12 @@ import type { FaceRepository } from '../people/FaceRepository.js';
 import type { GalleryCache } from '../people/GalleryCache.js';
 import type { PersonRepository } from '../people/PersonRepository.js';
 import { MAX_FACE_COUNT } from '../vision/selection.js';
+import type { HeadTurnChallenge } from '../vision/types.js';
 import type { WorkerPool } from '../workers/WorkerPool.js';
 import type { OperationRunner } from './OperationRunner.js';
 import {
   decideAnalysis,
+  decideLiveness,
   decidePersonVerification,
   decidePhotoVerification,
   decideRecognition,
@@ -77,6 +79,18 @@ export class CheckService {
     return this.runner.runOperation(context, 'analyze', async () => {
       const input = await this.workers.runTask('analyzeFaces', image);
       return { inputs: [input], decideOutcome: () => decideAnalysis(input) };
+    });
+  }
+
+  checkLiveness(
+    context: CreationContext,
+    image: Uint8Array,
+    challenge?: HeadTurnChallenge,
+  ): Promise<Operation> {
+    return this.runner.runOperation(context, 'liveness', async () => {
+      const input = await this.workers.runTask('assessLiveness', image, challenge);
+      const [comparison] = await this.galleries.compareFaces(context.ownerId, input.faces);
+      return { inputs: [input], decideOutcome: () => decideLiveness(input, comparison) };
     });
   }
 

@@ -3,6 +3,7 @@ import workerpool from 'workerpool';
 import { analyzeFaces } from '../vision/attributes/analyzeFaces.js';
 import { measureWink } from '../vision/eyes/measureWink.js';
 import { trackFace } from '../vision/eyes/trackFace.js';
+import { assessLiveness } from '../vision/liveness/assessLiveness.js';
 import { loadModels } from '../vision/models.js';
 import { embedFaces, extractEnrollmentFace, inspectFaces } from '../vision/pipelines.js';
 
@@ -16,6 +17,7 @@ const tasks = {
   extractEnrollmentFace,
   embedFaces,
   analyzeFaces,
+  assessLiveness,
   measureWink,
   trackFace,
 };

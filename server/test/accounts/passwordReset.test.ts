@@ -1,4 +1,4 @@
-import { describe, expect, vi } from 'vitest';
+import { afterAll, describe, expect, vi } from 'vitest';
 import { ATTEMPT_POLICIES } from '../../src/accounts/AttemptLimiter.js';
 import { createSmtpMailer } from '../../src/accounts/mailer.js';
 import { PASSWORD } from '../support/ApiClient.js';
@@ -10,6 +10,7 @@ import { advanceClock, MINUTE_MS, runDuringNextTask, runInParallel } from '../su
 const NEW_PASSWORD = 'a new password';
 
 const smtp = await startSmtpServer();
+afterAll(smtp.close);
 const { server, it } = await startTestServer(
   {},
   createSmtpMailer(smtp.url, 'likeness@example.com'),
@@ -22,7 +23,7 @@ const createWrongCode = code => (code === '000000' ? '000001' : '000000');
 
 async function requestCode(email: string): Promise<string> {
   await post('/auth/reset', { email });
-  return (await smtp.receiveMessage(email)).source.match(/code is (\d{6})\./)[1];
+  return (await smtp.receiveMessage(email)).resetCode;
 }
 
 describe('password reset', () => {

@@ -77,7 +77,7 @@ describe('wink confirmation', () => {
 });
 
 describe('refusals', () => {
-  it.for(['recognize', 'analyze', 'wink'])(
+  it.for(['recognize', 'analyze', 'liveness', 'wink'])(
     'logs a refused %s as failed',
     async (type, { client }) => {
       expectError(await client.upload(`/${type}`, { image: photos.noFace }), 422, 'NO_FACE');

@@ -1,13 +1,20 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { afterAll, vi } from 'vitest';
 
 export const REJECTED_RECIPIENT = 'rejected@example.com';
 
-/** Starts an SMTP server on loopback for one test file. */
+interface ReceivedMessage {
+  recipient: string;
+  source: string;
+  resetCode?: string;
+}
+
+/** Starts an SMTP server on loopback. */
 export async function startSmtpServer() {
-  const messages: { sender: string; recipient: string; source: string }[] = [];
+  const messages: ReceivedMessage[] = [];
+  const events = new EventEmitter();
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -16,25 +23,25 @@ export async function startSmtpServer() {
     },
     async onData(stream, { envelope }, callback) {
       const source = await text(stream);
-      messages.push({
-        sender: envelope.mailFrom.address,
-        recipient: envelope.rcptTo[0].address,
-        source,
-      });
+      const resetCode = source.match(/code is (\d{6})\./)?.[1];
+      messages.push({ recipient: envelope.rcptTo[0].address, source, resetCode });
+      events.emit('message');
       callback();
     },
   });
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
-  afterAll(() => new Promise(resolve => server.close(resolve)));
 
-  /** Waits for a message to `recipient` and removes it from `messages`. */
-  const receiveMessage = (recipient: string) =>
-    vi.waitFor(() => {
-      const index = messages.findIndex(message => message.recipient === recipient);
-      if (index < 0) throw new Error(`No message for ${recipient}`);
-      return messages.splice(index, 1)[0];
-    }, 20_000);
+  return {
+    url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    messages,
+    close: () => new Promise<void>(resolve => server.close(resolve)),
 
-  return { url: `smtp://127.0.0.1:${listener.address().port}`, messages, receiveMessage };
+    /** Waits for a message to `recipient` and removes it from `messages`. */
+    async receiveMessage(recipient: string): Promise<ReceivedMessage> {
+      const findIndex = () => messages.findIndex(message => message.recipient === recipient);
+      while (findIndex() < 0) await once(events, 'message');
+      return messages.splice(findIndex(), 1)[0];
+    },
+  };
 }
