@@ -1,6 +1,5 @@
 import type { RgbImage } from '../decoding.js';
 import {
-  calculateAngle,
   calculateCentroid,
   calculatePointDistance,
   createSquareCrop,
@@ -19,7 +18,9 @@ export interface EyeAspectRatios {
 }
 
 /** Side of the iris model's crop, as a multiple of the distance between the eye's corners. */
-const CROP_SCALE = 2.6;
+const CROP_SCALE = 2.3;
+/** Moving the crop towards the brow lowers the EAR of a closed eye but not that of an open eye. */
+const CROP_SHIFT_Y = -0.1;
 const INPUT_FORMAT: TensorFormat = {
   width: 64,
   height: 64,
@@ -29,7 +30,7 @@ const INPUT_FORMAT: TensorFormat = {
   antialias: true,
 };
 /** Indices of p1…p6 in the iris model's eye contour. */
-const CONTOUR_INDICES = [0, 11, 13, 8, 5, 3];
+const CONTOUR_INDICES = [0, 12, 13, 8, 5, 4];
 
 /** p1 and p4 are the corners, p2 and p3 are on the upper lid, and p5 and p6 on the lower lid. */
 export function calculateEyeAspectRatio([p1, p2, p3, p4, p5, p6]: Point[]): number {
@@ -38,15 +39,9 @@ export function calculateEyeAspectRatio([p1, p2, p3, p4, p5, p6]: Point[]): numb
 }
 
 /** Measures each eye with the iris model, because the face mesh moves both eyelids together. */
-export async function measureEyes(image: RgbImage, { landmarks }: Mesh): Promise<EyeAspectRatios> {
-  const leftCrop = createEyeCrop(
-    landmarks[LANDMARK.leftEyeInner],
-    landmarks[LANDMARK.leftEyeOuter],
-  );
-  const rightCrop = createEyeCrop(
-    landmarks[LANDMARK.rightEyeOuter],
-    landmarks[LANDMARK.rightEyeInner],
-  );
+export async function measureEyes(image: RgbImage, face: Mesh): Promise<EyeAspectRatios> {
+  const leftCrop = createEyeCrop(face, LANDMARK.leftEyeInner, LANDMARK.leftEyeOuter);
+  const rightCrop = createEyeCrop(face, LANDMARK.rightEyeInner, LANDMARK.rightEyeOuter);
   return {
     // The model expects the outer corner on the left of its input.
     earLeft: await measureEye(image, mirrorCrop(leftCrop)),
@@ -54,13 +49,10 @@ export async function measureEyes(image: RgbImage, { landmarks }: Mesh): Promise
   };
 }
 
-function createEyeCrop(startCorner: Point, endCorner: Point): Crop {
-  const square = {
-    center: calculateCentroid([startCorner, endCorner]),
-    size: calculatePointDistance(startCorner, endCorner),
-    angle: calculateAngle(startCorner, endCorner),
-  };
-  return createSquareCrop(square, CROP_SCALE);
+function createEyeCrop({ landmarks, square }: Mesh, innerIndex: number, outerIndex: number): Crop {
+  const center = calculateCentroid([landmarks[innerIndex], landmarks[outerIndex]]);
+  const size = calculatePointDistance(landmarks[innerIndex], landmarks[outerIndex]);
+  return createSquareCrop({ center, size, angle: square.angle }, CROP_SCALE, CROP_SHIFT_Y);
 }
 
 async function measureEye(image: RgbImage, crop: Crop): Promise<number> {
