@@ -15,8 +15,8 @@ export async function exportFile(page: Page, format: 'PNG' | 'PDF'): Promise<str
   return download.path();
 }
 
-/** Exports a PDF and returns the text of each page. */
+/** Exports a PDF and returns the text of each page, with one space between columns. */
 export async function exportPdfPages(page: Page): Promise<string[]> {
   const text = execFileSync('pdftotext', ['-layout', await exportFile(page, 'PDF'), '-']);
-  return text.toString().split('\f').slice(0, -1);
+  return text.toString().replace(/ +/g, ' ').split('\f').slice(0, -1);
 }

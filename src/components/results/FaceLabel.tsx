@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, fonts, radii } from '../../config/theme';
 import { toPercentagePosition } from '../../services/overlays/boxGeometry';
 import { LABEL_METRICS } from '../../services/overlays/labelLayout';
+import { CONTRAST_STROKE_COLOR } from '../../services/overlays/strokes';
 import type { PositionedLabel } from '../../services/overlays/types';
 import type { ImageSize } from '../../types/api';
 import { AppText } from '../AppText';
@@ -14,10 +15,7 @@ export function FaceLabel({ label, frameSize }: { label: PositionedLabel; frameS
   const { box, ordinal, name, confidence, isInverse } = label;
   return (
     <View style={[styles.slot, toPercentagePosition(box, frameSize)]}>
-      <View
-        testID="face-label"
-        style={[styles.pill, !name && styles.disc, isInverse && styles.inverse]}
-      >
+      <View style={[styles.pill, !name && styles.disc, isInverse && styles.inverse]}>
         <InverseContext value={isInverse}>
           {ordinal !== undefined && (
             <AppText {...textProps} tone={name ? 'tertiary' : 'primary'} style={styles.figure}>
@@ -49,7 +47,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: LABEL_METRICS.gap,
-    paddingHorizontal: LABEL_METRICS.padding,
+    paddingHorizontal: LABEL_METRICS.padding - 1,
+    borderWidth: 1,
+    borderColor: CONTRAST_STROKE_COLOR,
     borderRadius: radii.pill,
     backgroundColor: colors.onPrimary,
   },

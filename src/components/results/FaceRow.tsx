@@ -30,7 +30,9 @@ export function FaceRow({
         borderRadius={radii.pill}
       />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="bodyStrong" style={styles.name}>
+          {title}
+        </AppText>
         <AppText variant="caption" tone="secondary">
           {subtitle}
         </AppText>
@@ -76,4 +78,5 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
   },
   texts: { flex: 1 },
+  name: { textAlign: 'left' },
 });

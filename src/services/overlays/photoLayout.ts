@@ -6,7 +6,9 @@ import { createBracketPaths, createDashedBoxPaths } from './strokes';
 import type { FaceAnnotation, OverlayPath, PhotoAnnotations, PhotoLayout } from './types';
 
 /** The crop is at least this many times as large as the faces, where the image allows it. */
-const MIN_CROP_RATIO = 1.3;
+const MIN_CROP_RATIO = 1.05;
+/** The ratio for a crop that cannot cover the frame anyway. */
+const LETTERBOX_CROP_RATIO = 1.3;
 const EDGE_MARGIN = 3;
 
 /** Centres `focus` in the frame, as far as the image's edges allow. */
@@ -32,7 +34,10 @@ function computeImageBox({
       frameSize.height / Math.min(focus.h * cropRatio, height),
     );
   const coverScale = Math.max(frameSize.width / width, frameSize.height / height);
-  const scale = clamp(coverScale, computeCropScale(maxCropRatio), computeCropScale(MIN_CROP_RATIO));
+  const scale =
+    coverScale <= computeCropScale(MIN_CROP_RATIO)
+      ? Math.max(coverScale, computeCropScale(maxCropRatio))
+      : computeCropScale(LETTERBOX_CROP_RATIO);
   return {
     x: computeImageOffset(width * scale, frameSize.width, (focus.x + focus.w / 2) * scale),
     y: computeImageOffset(height * scale, frameSize.height, (focus.y + focus.h / 2) * scale),

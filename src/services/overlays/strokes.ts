@@ -2,7 +2,7 @@ import { colors } from '../../config/theme';
 import type { Box } from '../../types/api';
 import type { OverlayPath } from './types';
 
-const CONTRAST_STROKE_COLOR = 'rgba(0, 0, 0, 0.5)';
+export const CONTRAST_STROKE_COLOR = 'rgba(0, 0, 0, 0.5)';
 const CONTRAST_STROKE_RATIO = 2;
 const BRACKET_LENGTH_RATIO = 0.24;
 

@@ -14,10 +14,12 @@ import { CONTENT_WIDTH, estimateTextHeight, LINE_HEIGHT, type ReportSection } fr
 const BLOCK_MARGIN = 9;
 const BAR_ROW_HEIGHT = 18;
 const FACE_TEXT_WIDTH = CONTENT_WIDTH - 144;
+const POSITIVE_MARK = markup`<circle cx="12" cy="12" r="11" fill="#000"/>
+  <path d="M7 12l3.5 3.5l6.5-7" stroke="#fff"/>`;
+const NEGATIVE_MARK = markup`<circle cx="12" cy="12" r="11"/><path d="M8 8l8 8m0-8l-8 8"/>`;
 
 export const BLOCK_STYLES = markup`
-  .mark { width: 15pt; height: 15pt; border: 1.5pt solid #000; border-radius: 50% }
-  .mark.filled { background: #000 }
+  .mark { width: 24pt; height: 24pt; fill: none; stroke: #000; stroke-width: 2 }
   .track { position: relative; height: 6pt; border-radius: 3pt; background: #ddd }
   .fill { height: 100%; border-radius: 3pt; background: currentColor }
   .scale { padding: 6pt 0 }
@@ -25,7 +27,7 @@ export const BLOCK_STYLES = markup`
   .limit { left: 50%; width: 1.5pt; margin-left: -0.75pt }
   .knob { width: 12pt; margin-left: -6pt; border-radius: 50% }
   .bar { height: ${BAR_ROW_HEIGHT}pt }
-  .face { padding-top: 6pt; border-top: 0.75pt solid #ddd }
+  .face { padding: 6pt 0; border-top: 0.75pt solid #ddd }
   .face.alternative { border-color: transparent }
   .face .photo { width: 33pt; height: 33pt }
 `;
@@ -33,7 +35,7 @@ export const BLOCK_STYLES = markup`
 function renderVerdict({ label, confidence, isPositive }: VerdictBlock): ReportSection {
   const content = markup`
     <div class="row">
-      <div class="mark ${isPositive && 'filled'}"></div>
+      <svg class="mark" viewBox="0 0 24 24">${isPositive ? POSITIVE_MARK : NEGATIVE_MARK}</svg>
       <div class="display grow">${label}</div>
       <div><span class="display">${confidence}</span> <span class="muted">confidence</span></div>
     </div>`;
@@ -90,19 +92,18 @@ function renderEstimates({ estimates }: EstimatesBlock): ReportSection {
 async function renderFace(block: FaceBlock, readImage: ReadImage): Promise<ReportSection> {
   const { thumbnail, ordinal, title, subtitle, confidence, isAlternative } = block;
   const image = thumbnail.variant === 'thumbnail' ? await readImage(thumbnail) : undefined;
-  const enrolledPhoto =
-    image?.status === 'ready' &&
-    markup`<div class="photo">${renderAnnotatedImage(thumbnail, image.base64)}</div>`;
+  const enrolledPhoto = image?.status === 'ready' && renderAnnotatedImage(thumbnail, image.base64);
   const content = markup`
     <div class="row face ${isAlternative && 'alternative'}">
       ${ordinal && markup`<b style="width:15pt">${ordinal}</b>`}
-      ${enrolledPhoto}
+      ${(enrolledPhoto || confidence) && markup`<div class="photo">${enrolledPhoto}</div>`}
       <div class="grow"><b><bdi>${title}</bdi></b><div class="muted">${subtitle}</div></div>
       ${confidence && markup`<div class="end"><b>${confidence}</b><div class="muted">confidence</div></div>`}
     </div>`;
   return {
     content,
     height: estimateTextHeight(title, FACE_TEXT_WIDTH) + LINE_HEIGHT + 2 * BLOCK_MARGIN,
+    minHeight: 0,
   };
 }
 

@@ -22,15 +22,15 @@ const A4_HEIGHT = 842;
 /** The page number goes in the bottom margin. */
 const MAX_CONTENT_HEIGHT = A4_HEIGHT - 2 * PAGE_MARGIN - 9;
 const ROW_PADDING = 6;
-const OUTCOME_WIDTH = 210;
+const OUTCOME_WIDTH = 243;
 const PARTIAL_NOTE =
   'Partial report: made without a connection, from the entries saved on this phone.';
 
 const HISTORY_STYLES = markup`
-  .entry { display: flex; padding-top: 2.25pt; border-top: 0.75pt solid #ddd; font-size: 9pt }
+  .entry { display: flex; padding: 2.25pt 0; border-top: 0.75pt solid #ddd; font-size: 9pt }
   .entry.columns { border-color: transparent; font-weight: 700 }
-  .entry > :nth-child(1) { width: 162pt }
-  .entry > :nth-child(2) { width: 66pt }
+  .entry > :nth-child(1) { width: 144pt }
+  .entry > :nth-child(2) { width: 60pt }
   .entry > :nth-child(3) { width: ${OUTCOME_WIDTH}pt }
   .entry > :nth-child(4) { flex: 1; text-align: right }
   .page-number { padding-top: 9pt; font-size: 9pt }
@@ -49,6 +49,7 @@ function renderRow(cells: Cells, className = 'entry'): ReportSection {
   return {
     content: markup`<div class="${className}">${cells.map(cell => markup`<div>${cell}</div>`)}</div>`,
     height: estimateTextHeight(cells[2], OUTCOME_WIDTH) + ROW_PADDING,
+    minHeight: 0,
   };
 }
 

@@ -26,9 +26,9 @@ export const PHOTO_STYLES = markup`
   .photo svg { left: 0; top: 0; width: 100%; height: 100% }
   .slot { display: flex; align-items: center; justify-content: center }
   .label {
-    display: flex; gap: ${LABEL_METRICS.gap}pt; max-width: 100%; padding: 3pt 9pt;
-    border-radius: 12pt; color: #fff; background: #000; white-space: nowrap;
-    font-size: ${LABEL_FONT_SIZE}pt; line-height: 18pt; font-weight: 700;
+    display: flex; gap: ${LABEL_METRICS.gap}pt; max-width: 100%; padding: 3pt 8pt;
+    border: 0.75pt solid #000; border-radius: 15pt; color: #fff; background: #000;
+    white-space: nowrap; font-size: ${LABEL_FONT_SIZE}pt; line-height: 18pt; font-weight: 700;
   }
   .label.inverse { color: #000; background: #fff }
   .label bdi { overflow: hidden; text-overflow: ellipsis; white-space: nowrap }
@@ -52,7 +52,7 @@ function renderLabel(
   return markup`
     <div class="slot" style="${formatPosition(box, frameSize)}">
       <div class="label ${isInverse && 'inverse'}">
-        ${ordinal} ${name && markup`<bdi>${name}</bdi>`} ${confidence}
+        ${ordinal}${ordinal && name && '.'} ${name && markup`<bdi>${name}</bdi>`} ${confidence}
       </div>
     </div>`;
 }

@@ -12,6 +12,8 @@ export const LINE_HEIGHT = 15;
 export interface ReportSection {
   content: Markup;
   height: number;
+  /** Set when `height` is an upper estimate, so that the spare space goes to the page's end. */
+  minHeight?: number;
 }
 
 // The fixed body width makes iOS and Android print at the same scale.
@@ -57,10 +59,10 @@ export function renderMasthead(title: string, subtitle: string): ReportSection {
   return { content, height: 66 };
 }
 
-/** Heights are minimums, so text that exceeds its estimate is never clipped. */
+/** Sections can grow, so text that exceeds its estimate is never clipped. */
 export function renderDocument(title: string, styles: Markup, pages: ReportSection[][]): string {
-  const renderSection = ({ content, height }: ReportSection) =>
-    markup`<section style="min-height:${height}pt">${content}</section>`;
+  const renderSection = ({ content, height, minHeight = height }: ReportSection) =>
+    markup`<section style="min-height:${minHeight}pt">${content}</section>`;
   return markup`<!doctype html>
     <html lang="en">
       <head>

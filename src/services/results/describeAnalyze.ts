@@ -10,7 +10,8 @@ type AnalyzedFace = Schemas['AnalyzedFace'];
 
 const EXPRESSIONS = ['happy', 'sad', 'angry', 'surprise', 'disgust', 'neutral'] as const;
 const MAX_CROP_RATIO = 1.5;
-const ESTIMATE_NOTE = 'All figures are estimates. Age confidence is for 5 years either way.';
+const ESTIMATE_NOTE =
+  'All figures are estimates. Age confidence is the chance of being within 5 years.';
 
 function capitalizeWord(word: string): string {
   return word.charAt(0).toUpperCase() + word.slice(1);

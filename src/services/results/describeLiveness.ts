@@ -1,6 +1,6 @@
 import type { Schemas } from '../../types/api';
 import { formatMatchConfidence, formatPercentage } from './formatFigures';
-import { createIdentityBlock, createNotes, getLargestFaceNote } from './resultBlocks';
+import { createIdentityBlock, createNotes, getLargestFaceNote, isolateName } from './resultBlocks';
 import { createFaceCrop, createFullWidthPhoto } from './resultPhotos';
 import type { DescriptionContext, ResultDescription } from './types';
 
@@ -40,7 +40,7 @@ export function describeLiveness(
     outcome:
       identity?.name === undefined
         ? verdict
-        : `${verdict}: ${identity.name} (${formatMatchConfidence(identity.confidence)} match)`,
+        : `${verdict}: ${isolateName(identity.name)} (${formatMatchConfidence(identity.confidence)} match)`,
     figure,
     isPositive: isLive,
     photos: [photo],

@@ -5,6 +5,7 @@ import {
   createIdentityBlock,
   createNotes,
   getSkippedFacesNote,
+  isolateName,
   MATCH_RULE_NOTE,
   UNKNOWN_NAME,
 } from './resultBlocks';
@@ -29,7 +30,7 @@ function formatOutcome(matches: RecognizedFace[], faceCount: number): string {
     return faceCount === 1 ? UNKNOWN_NAME : `${faceCount} unknown faces`;
   }
   const names = matches.map(({ name, alternative }) =>
-    alternative ? `${name} or ${alternative.name}` : name,
+    alternative ? `${isolateName(name)} or ${isolateName(alternative.name)}` : isolateName(name),
   );
   const unknownCount = faceCount - matches.length;
   return [...new Set(names), ...(unknownCount > 0 ? [`${unknownCount} unknown`] : [])].join(', ');

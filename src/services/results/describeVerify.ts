@@ -6,7 +6,7 @@ import type { DescriptionContext, FaceBlock, ResultDescription } from './types';
 
 export const VERIFY_PHOTO_NAMES = ['first photo', 'second photo'];
 
-const HALF_FRAME_SIZE = { width: 139, height: 190 };
+const HALF_FRAME_SIZE = { width: 139, height: 180 };
 const MAX_CROP_RATIO = 2.2;
 
 function createPersonBlocks({

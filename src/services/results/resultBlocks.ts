@@ -6,6 +6,13 @@ import type { FaceBlock, ResultBlock, ResultDescription, ResultPhoto } from './t
 export const UNKNOWN_NAME = 'Unknown';
 export const MATCH_RULE_NOTE = `Faces match at ${MIN_MATCH_CONFIDENCE}% confidence or more. This is an estimate.`;
 
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\u202b\u202e\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Keeps a right-to-left name from reordering the words and figures around it. */
+export function isolateName(name = ''): string {
+  return RIGHT_TO_LEFT_PATTERN.test(name) ? `\u2068${name}\u2069` : name;
+}
+
 /** Makes a block of each text, and skips the falsy values of conditional notes. */
 export function createNotes(...texts: (string | false)[]): ResultBlock[] {
   return texts.flatMap(text => (text ? [{ kind: 'note', text }] : []));

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakes, type Fakes } from '../../createFakes';
 import { buildAnalyzeOperation, buildFailedOperation, buildVerifyOperation } from '../../factories';
 import {
@@ -9,6 +9,7 @@ import {
   openResult,
   pressControl,
   refreshHistory,
+  renamePerson,
   waitUntilSettled,
 } from '../results/support';
 
@@ -30,12 +31,6 @@ async function openMatchedPerson() {
   await pressControl(/^Ana Test, 75%/);
   expect(readDeviceData(fakes)).toContain('Ana Test');
   return fakes;
-}
-
-async function renamePerson(name: string) {
-  await pressControl('Rename');
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
-  await pressControl('Save');
 }
 
 test('deleting a result erases it on the server and the phone', async () => {

@@ -3,11 +3,11 @@ import { AccessibilityInfo } from 'react-native';
 import { createFakes } from '../../createFakes';
 import { buildRecognizedFace, buildRecognizeOperation, buildUnknownFace } from '../../factories';
 import { renderApp } from '../../renderApp';
-import { openResult, pressControl } from './support';
+import { openResult, pressControl, renamePerson } from './support';
 
 async function recognizePhoto(face = buildRecognizedFace()) {
   const fakes = createFakes();
-  fakes.account.addPerson({ faceCount: 1 });
+  fakes.account.addPerson({ id: 'ana', faceCount: 1 });
   fakes.api.setResults('recognizeFaces', { faces: [face] });
   const app = await renderApp({ fakes });
   for (const label of ['Recognize', 'Add photo', 'Gallery', 'Identify']) {
@@ -54,4 +54,14 @@ test('Recognize another opens the camera above an empty Recognize screen', async
   await pressControl('Close');
 
   expect(screen.getByLabelText('Identify')).toBeDisabled();
+});
+
+test('a new result follows a rename of its match', async () => {
+  await recognizePhoto(buildRecognizedFace({ personId: 'ana' }));
+  await pressControl(/^Ana Test, 75%/);
+
+  await renamePerson('Bea Sample');
+  await pressControl('Back');
+
+  expect(screen.getByLabelText(/^Bea Sample, 75%/)).toBeOnTheScreen();
 });

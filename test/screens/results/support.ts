@@ -37,6 +37,12 @@ export async function refreshHistory(): Promise<void> {
   await waitUntilSettled();
 }
 
+export async function renamePerson(name: string) {
+  await pressControl('Rename');
+  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await pressControl('Save');
+}
+
 /** Launches the app, or restarts it when `fakes` was used before. */
 export async function openHistory(operations: Operation[] = [], fakes = createFakes()) {
   fakes.account.operations.push(...operations);

@@ -70,3 +70,11 @@ test('a verification against a person shows their enrolled photo second', () => 
 
   expect(photos.map(photo => photo.imageRef)).toEqual(['upload', 'enrolled']);
 });
+
+test('a right-to-left name is isolated from the count that follows it', () => {
+  const faces = [buildRecognizedFace({ name: 'نور' }), buildUnknownFace()];
+
+  const { outcome } = describeOperation(buildRecognizeOperation({ faces }), { thresholds });
+
+  expect(outcome).toBe('\u2068نور\u2069, 1 unknown');
+});
