@@ -65,6 +65,8 @@ export default defineConfig(
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['*.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: [...APP_FILES, '{dev,test}/**/*.tsx'], extends: [reactHooks.configs.flat.recommended] },
+  // RTK Query marks an endpoint with no argument or no result by a `void` type argument.
+  { files: ['src/store/api/**'], rules: { '@typescript-eslint/no-invalid-void-type': 'off' } },
   {
     files: ['{test,e2e}/**'],
     rules: {
