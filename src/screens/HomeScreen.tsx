@@ -14,7 +14,7 @@ export function HomeScreen() {
   const { contentPaddingBottom } = useTabBarLayout();
 
   function refetchHome() {
-    dispatch(baseApi.util.invalidateTags(['Stats', 'People', 'Operations']));
+    dispatch(baseApi.util.invalidateTags(['Stats', 'People', 'Operations', 'Operation']));
     return Promise.all(dispatch(baseApi.util.getRunningQueriesThunk()));
   }
   const refreshControl = useRefreshControl(refetchHome);

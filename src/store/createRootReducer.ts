@@ -2,6 +2,7 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import type { StorageAdapter } from '../platform/types';
 import { baseApi } from './api/baseApi';
+import { cameraSlice } from './slices/cameraSlice';
 import { connectivitySlice } from './slices/connectivitySlice';
 import { historySlice } from './slices/historySlice';
 import { peopleSlice } from './slices/peopleSlice';
@@ -21,6 +22,7 @@ export function createRootReducer(storage: StorageAdapter) {
 
   return combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
+    camera: cameraSlice.reducer,
     connectivity: connectivitySlice.reducer,
     session: persistSlice(sessionSlice),
     people: persistSlice(peopleSlice),
