@@ -1,13 +1,3 @@
-import { resolve } from 'node:path';
-import { defineConfig } from '@playwright/test';
-import baseConfig from '../../playwright.config.mjs';
+import { createSuiteConfig } from '../support/createSuiteConfig';
 
-const projectDirectory = resolve(import.meta.dirname, '../..');
-
-export default defineConfig({
-  ...baseConfig,
-  testDir: '.',
-  testMatch: '*.screens.ts',
-  timeout: 300_000,
-  webServer: [baseConfig.webServer!].flat().map(server => ({ ...server, cwd: projectDirectory })),
-});
+export default createSuiteConfig('*.screens.ts');

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import type { FaceConflict } from '../../hooks/useFaceEnrollment';
 import { getErrorMessage } from '../../services/api/errorMessages';
+import { formatMatchConfidence } from '../../services/results/formatFigures';
 import { AppText } from '../AppText';
 import { CachedImage } from '../CachedImage';
 import { ConfirmDialog } from '../ConfirmDialog';
@@ -25,7 +26,7 @@ export function FaceConflictDialog({ conflict, ...dialogProps }: FaceConflictDia
     <ConfirmDialog
       {...dialogProps}
       title={title}
-      message={`${advice} Match confidence: ${Math.floor(person.confidence)}%.`}
+      message={`${advice} Match confidence: ${formatMatchConfidence(person.confidence)}.`}
       confirmLabel="Save anyway"
     >
       <View style={styles.pair}>

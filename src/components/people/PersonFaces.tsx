@@ -1,4 +1,3 @@
-import { format } from 'date-fns';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { radii } from '../../config/theme';
@@ -6,6 +5,7 @@ import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useDeleteFaceMutation } from '../../store/api/peopleApi';
 import type { FaceImage } from '../../types/api';
+import { formatTimestamp } from '../../utils/formatDates';
 import { showConfirmationToast } from '../../utils/toasts';
 import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
@@ -70,7 +70,7 @@ export function PersonFaces({ faces }: { faces: FaceImage[] }) {
           >
             <CachedImage imageRef={selectedFace.imageRef} variant="full" style={styles.fullPhoto} />
             <AppText variant="caption" tone="secondary" isCentered>
-              Added with consent on {format(selectedFace.createdAt, 'd MMM yyyy, HH:mm')}
+              Added with consent on {formatTimestamp(selectedFace.createdAt)}
             </AppText>
             <ButtonRow>
               <ServerButton

@@ -1,9 +1,9 @@
-import { format } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 import { MAX_FACES_PER_PERSON } from '../../config/limits';
 import { radii, spacing } from '../../config/theme';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import type { Person } from '../../types/api';
+import { formatDate } from '../../utils/formatDates';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { ServerButton } from '../ServerButton';
@@ -28,7 +28,7 @@ export function PersonProfile({ person }: { person: Person }) {
         {name}
       </AppText>
       <AppText variant="detail" tone="secondary" isCentered>
-        {faceCount} of {MAX_FACES_PER_PERSON} photos · added {format(createdAt, 'd MMM yyyy')}
+        {faceCount} of {MAX_FACES_PER_PERSON} photos · added {formatDate(createdAt)}
       </AppText>
       {faceCount > 0 && (
         <ServerButton
