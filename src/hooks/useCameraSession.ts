@@ -1,17 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { CameraFacing, CameraHandle } from '../platform/types';
+import type { CameraHandle } from '../platform/types';
+import { useStoreDispatch, useStoreSelector } from '../store/hooks';
+import { cameraSwitched, type CameraMode } from '../store/slices/cameraSlice';
 import { useCameraPermission } from './useCameraPermission';
 import { useIsForeground } from './useIsForeground';
 
 export type CameraSession = ReturnType<typeof useCameraSession>;
 
 /** The camera of one screen. It runs only while that screen is focused and in the foreground. */
-export function useCameraSession(initialFacing: CameraFacing) {
+export function useCameraSession(mode: CameraMode) {
   const isFocused = useIsFocused();
   const isActive = useIsForeground() && isFocused;
   const permission = useCameraPermission(isActive);
-  const [facing, setFacing] = useState(initialFacing);
+  const dispatch = useStoreDispatch();
+  const facing = useStoreSelector(state => state.camera[mode]);
   const [status, setStatus] = useState<'starting' | 'running' | 'failed'>('starting');
   const [handle, attachHandle] = useState<CameraHandle | null>(null);
 
@@ -20,6 +23,7 @@ export function useCameraSession(initialFacing: CameraFacing) {
   }
 
   return {
+    mode,
     permission,
     facing,
     isActive,
@@ -31,7 +35,7 @@ export function useCameraSession(initialFacing: CameraFacing) {
     reportFailure: useCallback(() => setStatus('failed'), []),
     restartCamera: () => setStatus('starting'),
     switchFacing() {
-      setFacing(facing === 'front' ? 'back' : 'front');
+      dispatch(cameraSwitched(mode));
       setStatus('starting');
     },
   };

@@ -15,7 +15,7 @@ import type { StackScreenProps } from '../types/navigation';
 
 export function CameraScreen({ route }: StackScreenProps<'Camera'>) {
   const { returnRouteName } = route.params;
-  const camera = useCameraSession('back');
+  const camera = useCameraSession('photo');
   const { isBusy, takePhoto, pickPhoto } = useCameraPhoto(camera, returnRouteName);
   const isRunning = camera.status === 'running';
   const isSingleFace = returnRouteName === 'AddFace' || returnRouteName === 'Verify';

@@ -3,12 +3,11 @@ import { LivenessOverlay } from '../components/camera/LivenessOverlay';
 import { useCameraSession } from '../hooks/useCameraSession';
 
 export function LivenessScreen() {
-  const camera = useCameraSession('front');
+  const camera = useCameraSession('tracking');
   return (
     <CameraLayout
       title="Liveness"
       camera={camera}
-      hasFrameOutput
       permissionRationale="Likeness needs the live camera to tell a real face from a picture."
     >
       <LivenessOverlay camera={camera} />

@@ -3,12 +3,11 @@ import { WinkOverlay } from '../components/camera/WinkOverlay';
 import { useCameraSession } from '../hooks/useCameraSession';
 
 export function WinkScreen() {
-  const camera = useCameraSession('front');
+  const camera = useCameraSession('tracking');
   return (
     <CameraLayout
       title="Wink"
       camera={camera}
-      hasFrameOutput
       permissionRationale="Likeness needs the live camera to see a wink as it happens."
     >
       <WinkOverlay camera={camera} />

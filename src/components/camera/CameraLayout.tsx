@@ -14,19 +14,12 @@ import { PreviewArea } from './PreviewArea';
 interface CameraLayoutProps extends CameraUnavailableProps {
   title: string;
   camera: CameraSession;
-  hasFrameOutput?: boolean;
   /** A `FaceGuide` or a `HeaderScrim`, and a `CameraPanel`. */
   children: ReactNode;
 }
 
 /** The frame of the camera screens: preview, floating controls, and the states with no camera. */
-export function CameraLayout({
-  title,
-  camera,
-  hasFrameOutput = false,
-  children,
-  ...unavailableProps
-}: CameraLayoutProps) {
+export function CameraLayout({ title, camera, children, ...unavailableProps }: CameraLayoutProps) {
   const { Preview } = usePlatform().camera;
   const insets = useSafeAreaInsets();
   const { permission, status, facing, isActive, attachHandle, reportStarted, reportFailure } =
@@ -57,7 +50,7 @@ export function CameraLayout({
             ref={attachHandle}
             facing={facing}
             isActive={isActive}
-            hasFrameOutput={hasFrameOutput}
+            hasFrameOutput={camera.mode === 'tracking'}
             onStarted={reportStarted}
             onError={reportFailure}
           />

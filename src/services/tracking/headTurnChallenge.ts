@@ -5,9 +5,9 @@ export const TURN_COUNT = 3;
 const CHALLENGE_FRAME_COUNT = 2 * TURN_COUNT - 1;
 /**
  * The server measures offsets from the frontal photo, and the app from the frames before it. The
- * app's limits are stricter by this margin, so that the server accepts every frame that it selects.
+ * head may drift this far between them, so the app's limits are stricter by the same amount.
  */
-const NOSE_OFFSET_MARGIN = 0.03;
+export const NOSE_OFFSET_MARGIN = 0.03;
 /** A head that only passes through the centre would continue into a turn before its prompt. */
 const CENTER_HOLD_MS = 200;
 
@@ -33,8 +33,11 @@ export interface Challenge {
   turnFraction: number;
 }
 
+/** Includes both sides, as the server requires: a tilted photo can imitate turns to one side. */
 export function pickRandomDirections(): Side[] {
-  return Array.from({ length: TURN_COUNT }, () => (Math.random() < 0.5 ? 'left' : 'right'));
+  const pickSide = (): Side => (Math.random() < 0.5 ? 'left' : 'right');
+  const directions = Array.from({ length: TURN_COUNT }, pickSide);
+  return new Set(directions).size > 1 ? directions : pickRandomDirections();
 }
 
 export function createChallenge(directions: Side[], restartDirections: Side[] | null): Challenge {

@@ -1,10 +1,10 @@
 import { INITIAL_FRAME_RATE, updateFrameRate, type FrameRate } from './frameRate';
 import { findFramingProblem, type FramingLimits, type FramingProblem } from './framing';
+import { NOSE_OFFSET_MARGIN } from './headTurnChallenge';
 import type { StreamFrame, TrackedFrame } from './types';
 
 const FRONTAL_FRAMING_LIMITS: FramingLimits = { minFaceSize: 0.2, minLuminance: 60 };
 const MAX_FRONTAL_NOSE_OFFSET = 0.12;
-const MAX_STEADY_NOSE_DRIFT = 0.04;
 const MIN_STEADY_DURATION_MS = 700;
 
 export type PositioningHint = FramingProblem | 'notFrontal' | 'slowConnection';
@@ -46,7 +46,7 @@ export function updatePositioning(positioning: Positioning, frame: StreamFrame):
 
   const { noseOffsetRatio } = tracking.face;
   const run = positioning.steadyRun;
-  if (!run || Math.abs(noseOffsetRatio - run.meanNoseOffset) > MAX_STEADY_NOSE_DRIFT) {
+  if (!run || Math.abs(noseOffsetRatio - run.meanNoseOffset) > NOSE_OFFSET_MARGIN) {
     const steadyRun = { startedAt: capturedAt, frameCount: 1, meanNoseOffset: noseOffsetRatio };
     return { frameRate, hint, steadyRun, isReady: false };
   }

@@ -76,6 +76,12 @@ test('the switch button changes the camera', async () => {
   expect(device.camera.activeFacing).toBe('back');
 });
 
+test('the next visit starts with the camera that was last chosen', async () => {
+  const { device } = await openScreen(['Wink', 'Switch to back camera', 'Close', 'Wink']);
+
+  expect(device.camera.activeFacing).toBe('back');
+});
+
 test('the camera and the tracking stop in the background', async () => {
   const { api, device } = await openScreen(['Wink']);
   await streamFrames(500);

@@ -1,6 +1,7 @@
 import {
   advanceChallenge,
   createChallenge,
+  NOSE_OFFSET_MARGIN,
   pickRandomDirections,
 } from '../../../src/services/tracking/headTurnChallenge';
 import { thresholds } from './streamFrames';
@@ -40,7 +41,9 @@ test('a return must come inside the server’s maximum', () => {
 });
 
 test('a partial turn reports its fraction', () => {
-  expect(runChallenge([0.1]).turnFraction).toBeCloseTo(0.5);
+  const fullTurn = thresholds.minTurnNoseOffset + NOSE_OFFSET_MARGIN;
+
+  expect(runChallenge([fullTurn / 2]).turnFraction).toBeCloseTo(0.5);
 });
 
 test('a head that swings through the centre has not returned to it', () => {
@@ -77,9 +80,15 @@ test('the second wrong turn fails the challenge', () => {
   expect(runChallenge([RIGHT, ...CENTER_HOLD, LEFT]).status).toBe('failed');
 });
 
-test('each of the three directions is drawn separately', () => {
-  const randomSpy = jest.spyOn(Math, 'random');
-  randomSpy.mockReturnValueOnce(0.9).mockReturnValueOnce(0.6).mockReturnValueOnce(0.1);
+test('the directions are drawn from the six sequences that include both sides', () => {
+  const sequences = Array.from({ length: 1000 }, () => pickRandomDirections().join(' '));
 
-  expect(pickRandomDirections()).toEqual(['right', 'right', 'left']);
+  expect([...new Set(sequences)].sort()).toEqual([
+    'left left right',
+    'left right left',
+    'left right right',
+    'right left left',
+    'right left right',
+    'right right left',
+  ]);
 });

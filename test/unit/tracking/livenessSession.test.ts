@@ -21,7 +21,7 @@ const LEFT = buildTrackedFrame({ noseOffsetRatio: 0.3 });
 const RIGHT = buildTrackedFrame({ noseOffsetRatio: -0.3 });
 const CENTER_HOLD = repeatTracking(FRONTAL, 3);
 
-/** Returns a feeder whose session has just asked for the first of three left turns. */
+/** Returns a feeder whose session has just started. Both of its sequences are left, right, left. */
 function startSession({ frontalNoseOffset = 0, photoDurationMs = 0 } = {}) {
   const feeder = new FrameFeeder(INITIAL_LIVENESS_SESSION, (session, frame) =>
     applyLivenessFrame(session, frame, thresholds),
@@ -30,21 +30,21 @@ function startSession({ frontalNoseOffset = 0, photoDurationMs = 0 } = {}) {
   feeder.time += photoDurationMs;
   feeder.state = startChallenge(feeder.state, {
     photoUri: 'photo',
-    challenge: createChallenge(['left', 'left', 'left'], ['left', 'left', 'left']),
+    challenge: createChallenge(['left', 'right', 'left'], ['left', 'right', 'left']),
     startedAt: feeder.time,
   });
   return feeder;
 }
 
 test('three turns finish the session with the photo and five frames', () => {
-  const session = startSession().feedFrames([LEFT, ...CENTER_HOLD, LEFT, ...CENTER_HOLD, LEFT]);
+  const session = startSession().feedFrames([LEFT, ...CENTER_HOLD, RIGHT, ...CENTER_HOLD, LEFT]);
 
   expect(session.phase).toBe('finished');
   expect(listLivenessFiles(session)).toHaveLength(6);
 });
 
 test('a turn is measured from the frontal frame', () => {
-  const feeder = startSession({ frontalNoseOffset: -0.06 });
+  const feeder = startSession({ frontalNoseOffset: -0.1 });
 
   const session = feeder.feedFrames([buildTrackedFrame({ noseOffsetRatio: 0.15 })]);
 
