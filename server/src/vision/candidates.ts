@@ -1,5 +1,5 @@
 import type { RgbImage } from './decoding.js';
-import { calculateAngle, calculateOverlap, createBoxCrop, type RotatedSquare } from './geometry.js';
+import { calculateOverlap, mapCropToImage, rotatePoint, type RotatedSquare } from './geometry.js';
 import { runModel } from './models.js';
 import { sampleTensor } from './sampling.js';
 import type { Box } from './types.js';
@@ -11,6 +11,15 @@ export interface Candidate {
   score: number;
 }
 
+/** How the image is presented to the detector. Lengths are pixels of the detector's input. */
+export interface DetectorView {
+  /** The length of the image's longer side. */
+  imageSize: number;
+  /** The roll, a multiple of π / 2, of a face that is upright in this view. */
+  angle: number;
+  margin: number;
+}
+
 const MIN_SCORE = 0.2;
 const MAX_OVERLAP = 0.5;
 const FINE_LAYER = { stride: 16, anchorsPerCell: 2 };
@@ -18,13 +27,9 @@ const COARSE_LAYER = { stride: 32, anchorsPerCell: 6 };
 /** Centre, width and height, then six key points that start with the right and left eyes. */
 const OFFSETS_PER_ANCHOR = 16;
 
-/** Runs BlazeFace with the image's longer side scaled to `inputSize`. Returns the best first. */
-export async function findCandidates(image: RgbImage, inputSize: number): Promise<Candidate[]> {
-  const scale = Math.max(image.width, image.height) / inputSize;
-  const [width, height] = [image.width, image.height].map(
-    side => Math.ceil(side / scale / COARSE_LAYER.stride) * COARSE_LAYER.stride,
-  );
-  const crop = createBoxCrop({ x: 0, y: 0, w: width * scale, h: height * scale });
+/** Runs BlazeFace on `view` of the image. Returns the highest score first, in image coordinates. */
+export async function findCandidates(image: RgbImage, view: DetectorView): Promise<Candidate[]> {
+  const { crop, width, height, scale } = createViewCrop(image, view);
   const outputs = await runModel(
     'blazeface',
     sampleTensor(image, crop, {
@@ -46,12 +51,12 @@ export async function findCandidates(image: RgbImage, inputSize: number): Promis
       const [x, y, w, h, rightEyeX, rightEyeY, leftEyeX, leftEyeY] = offsets.subarray(
         anchorIndex * OFFSETS_PER_ANCHOR,
       );
-      const center = {
-        x: (((cellIndex % columnCount) + 0.5) * layer.stride + x) * scale,
-        y: ((Math.floor(cellIndex / columnCount) + 0.5) * layer.stride + y) * scale,
-      };
+      const center = mapCropToImage(crop, {
+        x: (((cellIndex % columnCount) + 0.5) * layer.stride + x) / width,
+        y: ((Math.floor(cellIndex / columnCount) + 0.5) * layer.stride + y) / height,
+      });
       const size = Math.max(w, h) * scale;
-      const angle = calculateAngle({ x: rightEyeX, y: rightEyeY }, { x: leftEyeX, y: leftEyeY });
+      const angle = view.angle + Math.atan2(leftEyeY - rightEyeY, leftEyeX - rightEyeX);
       const box = { x: center.x - size / 2, y: center.y - size / 2, w: size, h: size };
       candidates.push({ square: { center, size, angle }, box, score });
     });
@@ -63,6 +68,23 @@ export async function findCandidates(image: RgbImage, inputSize: number): Promis
     ...decodeLayer(COARSE_LAYER, outputs.coarseLogits, outputs.coarseOffsets),
   ];
   return suppressOverlaps(candidates.sort((first, second) => second.score - first.score));
+}
+
+/** Centres the image in an input whose sides are multiples of the detector's stride. */
+function createViewCrop(image: RgbImage, { imageSize, angle, margin }: DetectorView) {
+  const scale = Math.max(image.width, image.height) / imageSize;
+  const extent = rotatePoint({ x: image.width / scale, y: image.height / scale }, angle);
+  const { stride } = COARSE_LAYER;
+  const [width, height] = [extent.x, extent.y].map(
+    side => Math.ceil((Math.max(1, Math.round(Math.abs(side))) + 2 * margin) / stride) * stride,
+  );
+  const xAxis = rotatePoint({ x: width * scale, y: 0 }, angle);
+  const yAxis = rotatePoint({ x: 0, y: height * scale }, angle);
+  const origin = {
+    x: (image.width - xAxis.x - yAxis.x) / 2,
+    y: (image.height - xAxis.y - yAxis.y) / 2,
+  };
+  return { crop: { origin, xAxis, yAxis }, width, height, scale };
 }
 
 /** Non-maximum suppression: drops each item whose box overlaps that of an earlier kept item. */

@@ -1,74 +1,123 @@
-import { findCandidates, suppressOverlaps } from './candidates.js';
+import {
+  findCandidates,
+  suppressOverlaps,
+  type Candidate,
+  type DetectorView,
+} from './candidates.js';
 import type { RgbImage } from './decoding.js';
-import { calculateBounds, clampBox, type RotatedSquare } from './geometry.js';
+import { calculateBounds, clampBox } from './geometry.js';
 import { fitMesh, type Mesh } from './mesh.js';
 import type { Box } from './types.js';
 
 export interface DetectedFace extends Mesh {
   box: Box;
+  detectorScore: number;
 }
 
 export interface DetectionOptions {
   /** The default rejects animals and patterns. A lower value keeps more strongly turned faces. */
   minMeshProbability?: number;
-  /** Skips the slower searches for small faces and for upside-down faces. */
+  /** Uses only the standard view and does not check orientation, for frames from a live camera. */
   skipFallbackPasses?: boolean;
   /** Stops at the largest candidate that is a face, which saves fitting a mesh to the others. */
   largestOnly?: boolean;
 }
 
-const DETECTOR_SIZE = 256;
-const SMALL_FACE_DETECTOR_SIZE = 640;
-const MIN_COARSE_MESH_PROBABILITY = 0.5;
 const MIN_MESH_PROBABILITY = 0.999;
-/** A mesh that is fitted the wrong way up stays below this probability. */
+/** A mesh that is fitted the wrong way up rarely reaches this probability. */
 const CERTAIN_MESH_PROBABILITY = 1 - 1e-6;
+const PROBABLE_DETECTOR_SCORE = 0.6;
+const CERTAIN_DETECTOR_SCORE = 0.75;
+/** Beyond this roll the detector's box is too inexact to start a mesh from. */
+const MAX_ROLL = (50 * Math.PI) / 180;
 
-/** Returns every face in `image`, largest first. */
+const STANDARD_VIEW: DetectorView = { imageSize: 256, angle: 0, margin: 0 };
+const CLOSE_UP_VIEW: DetectorView = { imageSize: 96, angle: 0, margin: 48 };
+const ROTATED_VIEWS = [Math.PI / 2, -Math.PI / 2, Math.PI].map(angle => ({
+  ...STANDARD_VIEW,
+  angle,
+}));
+const SMALL_FACE_VIEW: DetectorView = { ...STANDARD_VIEW, imageSize: 640 };
+
+/**
+ * Returns every face in `image`, largest first. Most photos need only the standard view. When it
+ * shows no certain face, the other views are tried and the one with the best upright face is used.
+ */
 export async function detectFaces(
   image: RgbImage,
   options: DetectionOptions = {},
 ): Promise<DetectedFace[]> {
-  const faces = await runDetectionPass(image, DETECTOR_SIZE, options);
-  if (faces.length > 0 || options.skipFallbackPasses) return faces;
-  return runDetectionPass(image, SMALL_FACE_DETECTOR_SIZE, options);
+  const standardFaces = await detectInView(image, STANDARD_VIEW, options);
+  if (options.skipFallbackPasses || hasCertainFace(standardFaces, STANDARD_VIEW))
+    return mergeFaces(standardFaces);
+
+  let bestFaces = filterUpright(standardFaces, STANDARD_VIEW);
+  let bestScore = Math.max(getBestScore(bestFaces), PROBABLE_DETECTOR_SCORE);
+  for (const view of [CLOSE_UP_VIEW, ...ROTATED_VIEWS]) {
+    const faces = await detectInView(image, view, options);
+    const combinedFaces = [...faces, ...filterUpright(standardFaces, view)];
+    if (hasCertainFace(faces, view)) return mergeFaces(combinedFaces);
+    const score = getBestScore(filterUpright(faces, view));
+    if (score > bestScore) {
+      bestFaces = combinedFaces;
+      bestScore = score;
+    }
+  }
+  if (bestFaces.length > 0) return mergeFaces(bestFaces);
+
+  const smallFaces = await detectInView(image, SMALL_FACE_VIEW, options);
+  return mergeFaces(filterUpright(smallFaces, SMALL_FACE_VIEW));
 }
 
-async function runDetectionPass(image: RgbImage, inputSize: number, options: DetectionOptions) {
-  const { minMeshProbability = MIN_MESH_PROBABILITY, skipFallbackPasses, largestOnly } = options;
+/** Returns the faces that the mesh model confirms, highest detector score first. */
+async function detectInView(image: RgbImage, view: DetectorView, options: DetectionOptions) {
   const faces: DetectedFace[] = [];
-  for (const { square } of sortLargestFirst(await findCandidates(image, inputSize))) {
-    const initialMesh = await refineMesh(image, await fitMesh(image, square));
-    const mesh = skipFallbackPasses
-      ? initialMesh
-      : await correctOrientation(image, square, initialMesh);
-    if (!mesh || mesh.probability < minMeshProbability) continue;
-    faces.push({ ...mesh, box: clampBox(calculateBounds(mesh.landmarks), image) });
-    if (largestOnly) break;
+  for (const candidate of sortLargestFirst(await findCandidates(image, view))) {
+    const mesh = await confirmCandidate(image, candidate, options);
+    if (!mesh) continue;
+    const box = clampBox(calculateBounds(mesh.landmarks), image);
+    faces.push({ ...mesh, box, detectorScore: candidate.score });
+    if (options.largestOnly) break;
   }
+  return faces.sort((first, second) => second.detectorScore - first.detectorScore);
+}
+
+/** Returns the candidate's mesh, or null when the candidate is not a face. */
+async function confirmCandidate(
+  image: RgbImage,
+  { square, score }: Candidate,
+  { minMeshProbability = MIN_MESH_PROBABILITY, skipFallbackPasses }: DetectionOptions,
+): Promise<Mesh | null> {
+  // The mesh's own square frames the face better than the detector's, so a second fit is closer.
+  const coarseMesh = await fitMesh(image, square);
+  const mesh = await fitMesh(image, coarseMesh.square);
+  const confirmingMeshes = score >= PROBABLE_DETECTOR_SCORE ? [coarseMesh, mesh] : [mesh];
+  if (confirmingMeshes.every(({ probability }) => probability < minMeshProbability)) return null;
+  if (skipFallbackPasses || mesh.probability >= CERTAIN_MESH_PROBABILITY) return mesh;
+
+  // The detector reports an upside-down face as upright, and that mesh gives a wrong embedding.
+  const invertedMesh = await fitMesh(image, { ...mesh.square, angle: mesh.square.angle + Math.PI });
+  return invertedMesh.probability > mesh.probability ? null : mesh;
+}
+
+function hasCertainFace(faces: DetectedFace[], view: DetectorView): boolean {
+  return filterUpright(faces, view).some(
+    ({ probability, detectorScore }) =>
+      probability >= CERTAIN_MESH_PROBABILITY && detectorScore >= CERTAIN_DETECTOR_SCORE,
+  );
+}
+
+function filterUpright(faces: DetectedFace[], view: DetectorView): DetectedFace[] {
+  return faces.filter(({ square }) => Math.cos(square.angle - view.angle) >= Math.cos(MAX_ROLL));
+}
+
+function getBestScore(faces: DetectedFace[]): number {
+  return Math.max(0, ...faces.map(({ detectorScore }) => detectorScore));
+}
+
+/** Keeps the earliest detection of each face. */
+function mergeFaces(faces: DetectedFace[]): DetectedFace[] {
   return sortLargestFirst(suppressOverlaps(faces));
-}
-
-/** The mesh's own square frames the face better than the detector's, so a second fit is closer. */
-function refineMesh(image: RgbImage, mesh: Mesh): Promise<Mesh> {
-  return fitMesh(image, mesh.square);
-}
-
-/**
- * The detector reports an upside-down face as upright, and a mesh fitted that way up gives a wrong
- * embedding. Returns the best fit of the four orientations, or null when that is ambiguous.
- */
-async function correctOrientation(image: RgbImage, square: RotatedSquare, initialMesh: Mesh) {
-  if (initialMesh.probability >= CERTAIN_MESH_PROBABILITY) return initialMesh;
-  let isAmbiguous = false;
-  for (const rotation of [Math.PI, Math.PI / 2, -Math.PI / 2]) {
-    const coarseMesh = await fitMesh(image, { ...square, angle: square.angle + rotation });
-    if (coarseMesh.probability < MIN_COARSE_MESH_PROBABILITY) continue;
-    const mesh = await refineMesh(image, coarseMesh);
-    if (mesh.probability >= CERTAIN_MESH_PROBABILITY) return mesh;
-    isAmbiguous ||= mesh.probability > Math.max(initialMesh.probability, MIN_MESH_PROBABILITY);
-  }
-  return isAmbiguous ? null : initialMesh;
 }
 
 function sortLargestFirst<Item extends { box: Box }>(items: Item[]): Item[] {

@@ -5,13 +5,14 @@ import type { Mesh } from './mesh.js';
 import { sampleTensor } from './sampling.js';
 import type { FaceQuality, QualityWarning } from './types.js';
 
-const MIN_SHARPNESS = 0.1;
+const MIN_SHARPNESS = 0.3;
 const MIN_LUMINANCE = 40;
 const MAX_LUMINANCE = 220;
 const MAX_YAW_DEGREES = 30;
 const MAX_PITCH_DEGREES = 25;
 
-const PATCH_SIZE = 64;
+/** Coarse enough that sensor and JPEG noise do not count as detail. */
+const PATCH_SIZE = 32;
 /** The fraction of the face square that contains the eyes, nose and mouth but no background. */
 const PATCH_SCALE = 0.7;
 
