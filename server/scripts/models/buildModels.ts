@@ -32,7 +32,6 @@ const HUMAN_MODELS: Record<string, ModelSignature> = {
     outputs: {
       ageProbabilities: 'age_pred/Softmax',
       maleProbability: 'gender_pred/Sigmoid',
-      features: 'global_pooling/Mean',
     },
   },
   emotion: { inputShape: [1, 1, 64, 64], outputs: { probabilities: 'Identity' } },

@@ -19,8 +19,6 @@ export interface DetectionOptions {
   minMeshProbability?: number;
   /** Uses only the standard view and does not check orientation, for frames from a live camera. */
   skipFallbackPasses?: boolean;
-  /** Stops at the largest candidate that is a face, which saves fitting a mesh to the others. */
-  largestOnly?: boolean;
 }
 
 const MIN_MESH_PROBABILITY = 0.999;
@@ -72,14 +70,13 @@ export async function detectFaces(
 /** Returns the faces that the mesh model confirms, highest detector score first. */
 async function detectInView(image: RgbImage, view: DetectorView, options: DetectionOptions) {
   const faces: DetectedFace[] = [];
-  for (const candidate of sortLargestFirst(await findCandidates(image, view))) {
+  for (const candidate of await findCandidates(image, view)) {
     const mesh = await confirmCandidate(image, candidate, options);
     if (!mesh) continue;
     const box = clampBox(calculateBounds(mesh.landmarks), image);
     faces.push({ ...mesh, box, detectorScore: candidate.score });
-    if (options.largestOnly) break;
   }
-  return faces.sort((first, second) => second.detectorScore - first.detectorScore);
+  return faces;
 }
 
 /** Returns the candidate's mesh, or null when the candidate is not a face. */
@@ -115,11 +112,8 @@ function getBestScore(faces: DetectedFace[]): number {
   return Math.max(0, ...faces.map(({ detectorScore }) => detectorScore));
 }
 
-/** Keeps the earliest detection of each face. */
+/** Keeps the earliest detection of each face, and sorts the largest first. */
 function mergeFaces(faces: DetectedFace[]): DetectedFace[] {
-  return sortLargestFirst(suppressOverlaps(faces));
-}
-
-function sortLargestFirst<Item extends { box: Box }>(items: Item[]): Item[] {
-  return items.toSorted((first, second) => second.box.w * second.box.h - first.box.w * first.box.h);
+  const getArea = ({ box }: DetectedFace) => box.w * box.h;
+  return suppressOverlaps(faces).sort((first, second) => getArea(second) - getArea(first));
 }
