@@ -4,6 +4,10 @@ import { createIdentityBlock, createNotes, getLargestFaceNote, isolateName } fro
 import { createFaceCrop, createFullWidthPhoto } from './resultPhotos';
 import type { DescriptionContext, ResultDescription } from './types';
 
+const MIN_DECISIVE_CONFIDENCE = 50;
+const LOW_CONFIDENCE_NOTE =
+  'The evidence is weak. Repeat the check before you rely on this verdict.';
+
 const SUB_SCORES = [
   { key: 'texture', label: 'Texture' },
   { key: 'color', label: 'Colour' },
@@ -62,6 +66,7 @@ export function describeLiveness(
       },
       { kind: 'figure', label: 'Head turn', value: getHeadTurnLabel(challengePassed) },
       ...createNotes(
+        result.confidence < MIN_DECISIVE_CONFIDENCE && LOW_CONFIDENCE_NOTE,
         !isLive && getSpoofAdvice(challengePassed),
         getLargestFaceNote(result.skippedFaceCount),
         'This is an estimate.',

@@ -44,17 +44,18 @@ function formatHeading(matchCount: number, faceCount: number): string {
 }
 
 export function describeRecognize(
-  { faces, imageSize, skippedFaceCount }: Schemas['RecognizeResult'],
+  { faces: facesBySize, imageSize, skippedFaceCount }: Schemas['RecognizeResult'],
   { imageRefs, thresholds }: DescriptionContext,
 ): ResultDescription {
+  // The best match comes first, because the outcome is printed with its confidence.
+  const matches = facesBySize
+    .filter(face => face.name !== undefined)
+    .sort((first, second) => second.confidence - first.confidence);
+  const faces = [...matches, ...facesBySize.filter(face => face.name === undefined)];
   const getOrdinal = (index: number) =>
     faces.length > MAX_UNNUMBERED_FACE_COUNT ? index + 1 : undefined;
   const annotations = faces.map((face, index) => annotateFace(face, getOrdinal(index)));
   const photo = createFullWidthPhoto(imageRefs[0], imageSize, annotations);
-  // The best match comes first, because the outcome is printed with its confidence.
-  const matches = faces
-    .filter(face => face.name !== undefined)
-    .sort((first, second) => second.confidence - first.confidence);
 
   function createFaceBlocks(face: RecognizedFace, index: number): ResultBlock[] {
     const crop = createFaceCrop(photo, face.box);

@@ -93,6 +93,12 @@ test('a Spoof without a head turn says what to try next', async () => {
   expect(screen.getByText(/follow each arrow/)).toBeOnTheScreen();
 });
 
+test('a liveness verdict under 50% confidence asks for another check', async () => {
+  await openResult(buildLivenessOperation({ score: 66, confidence: 27 }));
+
+  expect(screen.getByText(/Repeat the check before you rely/)).toBeOnTheScreen();
+});
+
 test('a wink shows the eye and both ratios', async () => {
   await openResult(buildWinkOperation());
 

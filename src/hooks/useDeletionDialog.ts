@@ -1,0 +1,45 @@
+import { useStackNavigation } from '../navigation/useStackNavigation';
+import { isNotFoundError } from '../store/api/operationsApi';
+import { showConfirmationToast } from '../utils/toasts';
+import { useDeferredAction } from './useDeferredAction';
+import { useDisclosure } from './useDisclosure';
+
+interface DeletionOptions {
+  deleteRecord(): Promise<{ error?: unknown }>;
+  mutation: { isLoading: boolean; error?: unknown; reset(): void };
+  toastTitle: string;
+}
+
+/** Confirms the deletion of a screen's record. One that is already gone counts as deleted. */
+export function useDeletionDialog({ deleteRecord, mutation, toastTitle }: DeletionOptions) {
+  const navigation = useStackNavigation();
+  const dialog = useDisclosure();
+  const { closeThenRun, runDeferredAction } = useDeferredAction(dialog.close);
+
+  function openDialog() {
+    mutation.reset();
+    dialog.open();
+  }
+
+  async function confirmDeletion() {
+    const { error } = await deleteRecord();
+    if (!error || isNotFoundError(error)) {
+      // Other screens in the stack can hold the record or its photos.
+      closeThenRun(() => {
+        navigation.popToTop();
+        showConfirmationToast(toastTitle);
+      });
+    }
+  }
+
+  const dialogProps = {
+    confirmLabel: 'Delete',
+    isOpen: dialog.isOpen,
+    onClose: dialog.close,
+    onClosed: runDeferredAction,
+    onConfirm: confirmDeletion,
+    isLoading: mutation.isLoading,
+    error: isNotFoundError(mutation.error) ? undefined : mutation.error,
+  };
+  return { openDialog, dialogProps };
+}
