@@ -2,34 +2,35 @@ import { calculateMean } from '../quality.js';
 import type { Patch } from './patches.js';
 
 const HIGHLIGHT_QUANTILE = 0.995;
-/** Added to 8-bit levels, so that their ratios and logarithms are finite in a uniform patch. */
-const LEVEL_EPSILON = 1;
+/** Only red chroma above this level counts, so that a pale or monochrome print gains nothing. */
+const BASELINE_RED_CHROMA = 12;
+/** Added to 8-bit levels, so that their ratios are finite in a uniform or black patch. */
+const LEVEL_EPSILON = 0.1;
 
-/** Recapture compresses the highlights of skin, and changes contrast and saturation. */
-export function extractColorFeatures(face: Patch, context: Patch): number[] {
+/**
+ * Returns the log highlight ratio, the skewness of luma, the correlation of luma with red chroma
+ * and the excess red chroma. Recapture flattens the highlights of skin and oversaturates it.
+ */
+export function extractColorFeatures({ luma, redChroma }: Patch): number[] {
+  const lumaScores = standardizePlane(luma);
+  const chromaScores = standardizePlane(redChroma);
   return [
-    Math.log(calculateHighlightRatio(face.luma)),
-    calculateCentralMoment(face.luma, 3) / calculateDeviation(face.luma) ** 3,
-    calculateMean(face.blueChroma),
-    calculateMean(face.redChroma),
-    Math.log(calculateDeviation(context.luma)),
-    Math.log(calculateDeviation(context.blueChroma)),
-    Math.log(calculateDeviation(context.redChroma)),
+    Math.log(calculateHighlightRatio(luma)),
+    calculateMean(lumaScores.map(value => value ** 3)),
+    calculateMean(lumaScores.map((value, index) => value * chromaScores[index])),
+    Math.max(calculateMean(redChroma) - BASELINE_RED_CHROMA, 0),
   ];
 }
 
 function calculateHighlightRatio(luma: Float32Array): number {
-  const sorted = luma.toSorted();
-  const highlight = sorted[Math.floor(HIGHLIGHT_QUANTILE * sorted.length)];
-  const median = sorted[sorted.length / 2];
+  const sortedLuma = luma.toSorted();
+  const highlight = sortedLuma[Math.floor(HIGHLIGHT_QUANTILE * luma.length)];
+  const median = sortedLuma[Math.floor(luma.length / 2)];
   return (highlight + LEVEL_EPSILON) / (median + LEVEL_EPSILON);
 }
 
-function calculateDeviation(plane: Float32Array): number {
-  return Math.sqrt(calculateCentralMoment(plane, 2)) + LEVEL_EPSILON;
-}
-
-function calculateCentralMoment(plane: Float32Array, order: number): number {
+function standardizePlane(plane: Float32Array): Float32Array {
   const mean = calculateMean(plane);
-  return calculateMean(plane.map(value => (value - mean) ** order));
+  const deviation = Math.sqrt(calculateMean(plane.map(value => (value - mean) ** 2)));
+  return plane.map(value => (value - mean) / (deviation + LEVEL_EPSILON));
 }

@@ -35,7 +35,7 @@ export async function extractLivenessFeatures(
   const context = samplePatch(image, contextCrop, CONTEXT_PATCH_SIZE);
   return {
     texture: [face.luma, context.luma, context.redChroma].flatMap(extractTextureFeatures),
-    color: extractColorFeatures(face, context),
+    color: extractColorFeatures(face),
     frequency: [face.luma, context.luma].flatMap(extractFrequencyFeatures),
     model: [await calculateModelLogit(image, box)],
   };

@@ -41,7 +41,7 @@ function calculateWhitenedSpectrum(plane: Float32Array): SpectrumBin[] {
   const nyquistIndex = size / 2;
   const fft = new FFT(size);
   const rowSpectra = applyHannWindow(plane, size).map(row => {
-    const rowSpectrum: number[] = fft.createComplexArray();
+    const rowSpectrum = new Float64Array(2 * size);
     fft.realTransform(rowSpectrum, row);
     return rowSpectrum;
   });

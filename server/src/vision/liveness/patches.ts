@@ -3,10 +3,9 @@ import { clamp, createBoxCrop, getBoxCenter, type Crop } from '../geometry.js';
 import { sampleTensor } from '../sampling.js';
 import type { Box, ImageSize } from '../types.js';
 
-/** A square image as YCbCr planes. Luma is from 0 to 255, and the chroma of grey is 0. */
+/** A square image as the Y and Cr planes of YCbCr. Luma is from 0 to 255, and the chroma of grey is 0. */
 export interface Patch {
   luma: Float32Array;
-  blueChroma: Float32Array;
   redChroma: Float32Array;
 }
 
@@ -27,7 +26,6 @@ export function samplePatch(image: RgbImage, crop: Crop, size: number): Patch {
   );
   return {
     luma,
-    blueChroma: blue.map((value, index) => 0.564 * (value - luma[index])),
     redChroma: red.map((value, index) => 0.713 * (value - luma[index])),
   };
 }

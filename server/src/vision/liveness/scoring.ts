@@ -21,10 +21,11 @@ export interface ScoreCalibration {
 }
 
 export const CUES: Cue[] = ['texture', 'color', 'frequency', 'model'];
-const CUE_WEIGHTS: SubScores = { texture: 0.25, color: 0.15, frequency: 0.2, model: 0.4 };
+/** Integer percentages, so that a weighted mean of exactly 69.5 has no floating-point error. */
+const CUE_WEIGHTS: SubScores = { texture: 25, color: 15, frequency: 20, model: 40 };
 
 /** Near the threshold, one unit of log-odds moves the score by about 3 points. */
-const EVIDENCE_GAIN = 0.15;
+const EVIDENCE_GAIN = 15;
 
 export function mapCues<Value>(getValue: (cue: Cue) => Value): Record<Cue, Value> {
   return {
@@ -46,7 +47,8 @@ export function scoreLiveness(
     const logOdds = applyLinearModel(cues[cue], features[cue]);
     return calculateSubScore(cue === 'model' ? logOdds + modelOffset : logOdds, CUE_WEIGHTS[cue]);
   });
-  const score = Math.round(CUES.reduce((sum, cue) => sum + CUE_WEIGHTS[cue] * subScores[cue], 0));
+  const weightedSum = CUES.reduce((sum, cue) => sum + CUE_WEIGHTS[cue] * subScores[cue], 0);
+  const score = Math.round(weightedSum / 100);
   return { score, verdict: score >= MIN_LIVENESS_SCORE ? 'live' : 'spoof', subScores };
 }
 
