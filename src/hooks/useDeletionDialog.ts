@@ -1,5 +1,4 @@
 import { useStackNavigation } from '../navigation/useStackNavigation';
-import { isNotFoundError } from '../store/api/operationsApi';
 import { showConfirmationToast } from '../utils/toasts';
 import { useDeferredAction } from './useDeferredAction';
 import { useDisclosure } from './useDisclosure';
@@ -10,7 +9,7 @@ interface DeletionOptions {
   toastTitle: string;
 }
 
-/** Confirms the deletion of a screen's record. One that is already gone counts as deleted. */
+/** Confirms the deletion of a screen's record, then leaves the screen. */
 export function useDeletionDialog({ deleteRecord, mutation, toastTitle }: DeletionOptions) {
   const navigation = useStackNavigation();
   const dialog = useDisclosure();
@@ -23,7 +22,7 @@ export function useDeletionDialog({ deleteRecord, mutation, toastTitle }: Deleti
 
   async function confirmDeletion() {
     const { error } = await deleteRecord();
-    if (!error || isNotFoundError(error)) {
+    if (!error) {
       // Other screens in the stack can hold the record or its photos.
       closeThenRun(() => {
         navigation.popToTop();
@@ -39,7 +38,7 @@ export function useDeletionDialog({ deleteRecord, mutation, toastTitle }: Deleti
     onClosed: runDeferredAction,
     onConfirm: confirmDeletion,
     isLoading: mutation.isLoading,
-    error: isNotFoundError(mutation.error) ? undefined : mutation.error,
+    error: mutation.error,
   };
   return { openDialog, dialogProps };
 }

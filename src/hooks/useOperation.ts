@@ -1,4 +1,5 @@
-import { isNotFoundError, useGetOperationQuery } from '../store/api/operationsApi';
+import { hasErrorCode } from '../services/api/apiError';
+import { useGetOperationQuery } from '../store/api/operationsApi';
 import { selectCachedOperation } from '../store/historySelectors';
 import { useStoreSelector } from '../store/hooks';
 import { useAccount } from './useAccount';
@@ -15,7 +16,7 @@ export function useOperation(operationId: string) {
   );
 
   return {
-    operation: isNotFoundError(error) ? undefined : (currentData ?? cachedOperation),
+    operation: hasErrorCode(error, 'NOT_FOUND') ? undefined : (currentData ?? cachedOperation),
     error: isFetching ? undefined : error,
     refetch,
   };

@@ -13,7 +13,7 @@ import { MAX_FACES_PER_PERSON } from '../config/limits';
 import { useDisclosure } from '../hooks/useDisclosure';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useRefreshControl } from '../hooks/useRefreshControl';
-import { toApiError } from '../services/api/apiError';
+import { hasErrorCode } from '../services/api/apiError';
 import { useGetPersonQuery } from '../store/api/peopleApi';
 import type { Person } from '../types/api';
 import type { StackScreenProps } from '../types/navigation';
@@ -38,7 +38,7 @@ export function PersonDetailScreen({ navigation, route }: StackScreenProps<'Pers
     }
   }
 
-  if (!person || toApiError(error).errorCode === 'NOT_FOUND') {
+  if (!person || hasErrorCode(error, 'NOT_FOUND')) {
     return (
       <Screen header={<StackHeader />}>
         <ScrollContent>

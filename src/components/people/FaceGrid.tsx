@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 import { radii, spacing } from '../../config/theme';
@@ -53,9 +54,12 @@ interface FaceTileProps {
 
 function FaceTile({ label, imageRef, onOpen, onDelete }: FaceTileProps) {
   const { haptics } = usePlatform();
+  // The release that ends a long press must not also count as a tap.
+  const wasLongPressed = useRef(false);
   const longPress = useLongPressGesture({
     runOnJS: true,
     onActivate: () => {
+      wasLongPressed.current = true;
       haptics.triggerHaptic('selection');
       onDelete();
     },
@@ -68,7 +72,8 @@ function FaceTile({ label, imageRef, onOpen, onDelete }: FaceTileProps) {
           <PressableSurface
             hasPhoto
             label={label}
-            onPress={onOpen}
+            onPressIn={() => (wasLongPressed.current = false)}
+            onPress={() => !wasLongPressed.current && onOpen()}
             accessibilityActions={[{ name: 'delete', label: 'Delete photo' }]}
             onAccessibilityAction={onDelete}
             style={styles.tile}

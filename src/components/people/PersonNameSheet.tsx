@@ -1,7 +1,7 @@
 import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { toApiError } from '../../services/api/apiError';
+import { hasErrorCode } from '../../services/api/apiError';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { useCreatePersonMutation, useRenamePersonMutation } from '../../store/api/peopleApi';
 import type { Person } from '../../types/api';
@@ -22,7 +22,7 @@ interface PersonNameSheetProps {
   onSaved(person: Person): void;
 }
 
-const isNameTaken = (error: unknown) => toApiError(error).errorCode === 'NAME_TAKEN';
+const isNameTaken = (error: unknown) => hasErrorCode(error, 'NAME_TAKEN');
 
 /** A tap on the backdrop keeps the typed name for the next opening; Cancel discards it. */
 export function PersonNameSheet({ person, isOpen, onClose, onSaved }: PersonNameSheetProps) {

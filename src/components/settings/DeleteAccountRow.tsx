@@ -1,7 +1,7 @@
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { toApiError } from '../../services/api/apiError';
+import { hasErrorCode } from '../../services/api/apiError';
 import { useDeleteAccountMutation } from '../../store/api/accountApi';
 import { deleteAccountSchema } from '../../utils/formSchemas';
 import { showConfirmationToast } from '../../utils/toasts';
@@ -10,7 +10,7 @@ import { ConfirmDialog } from '../ConfirmDialog';
 import { Icon } from '../Icon';
 import { SettingsRow } from './SettingsRow';
 
-const isWrongPassword = (error: unknown) => toApiError(error).errorCode === 'INVALID_CREDENTIALS';
+const isWrongPassword = (error: unknown) => hasErrorCode(error, 'INVALID_CREDENTIALS');
 
 export function DeleteAccountRow() {
   const isOnline = useIsOnline();

@@ -9,13 +9,6 @@ export interface ApiError extends Omit<Schemas['ErrorBody'], 'errorCode' | 'mess
   retryAfterSeconds?: number;
 }
 
-const RETRYABLE_ERROR_CODES: ApiErrorCode[] = [
-  'TIMEOUT',
-  'NETWORK_ERROR',
-  'SERVER_BUSY',
-  'INTERNAL_ERROR',
-];
-
 function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'errorCode' in error;
 }
@@ -41,7 +34,11 @@ export function toApiError(error: unknown): ApiError {
   };
 }
 
+export function hasErrorCode(error: unknown, ...errorCodes: ApiErrorCode[]): boolean {
+  return Boolean(error) && errorCodes.includes(toApiError(error).errorCode);
+}
+
 /** Whether sending the same request again can succeed. False when there is no error. */
 export function isRetryableError(error: unknown): boolean {
-  return Boolean(error) && RETRYABLE_ERROR_CODES.includes(toApiError(error).errorCode);
+  return hasErrorCode(error, 'TIMEOUT', 'NETWORK_ERROR', 'SERVER_BUSY', 'INTERNAL_ERROR');
 }

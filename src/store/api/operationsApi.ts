@@ -1,4 +1,3 @@
-import { toApiError } from '../../services/api/apiError';
 import { openAnalysisFiles } from '../../services/history/analysisFiles';
 import { MAX_OFFLINE_OPERATION_COUNT } from '../../services/history/offlineHistory';
 import type { OperationFilter } from '../../services/history/operationFilter';
@@ -12,10 +11,6 @@ export const RECENT_OPERATION_COUNT = 3;
 export const OFFLINE_HISTORY_TAG = { type: 'Operation', id: 'offlineHistory' } as const;
 
 type OperationPage = Schemas['OperationPage'];
-
-export function isNotFoundError(error: unknown): boolean {
-  return toApiError(error).errorCode === 'NOT_FOUND';
-}
 
 export const operationsApi = baseApi.injectEndpoints({
   endpoints: build => ({

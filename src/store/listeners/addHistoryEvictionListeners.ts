@@ -1,8 +1,9 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { hasErrorCode } from '../../services/api/apiError';
 import { openAnalysisFiles } from '../../services/history/analysisFiles';
 import { hasPerson, isAnalysis, listImageRefs } from '../../services/history/operationContents';
 import type { Operation } from '../../types/api';
-import { isNotFoundError, operationsApi } from '../api/operationsApi';
+import { operationsApi } from '../api/operationsApi';
 import { peopleApi } from '../api/peopleApi';
 import {
   selectAccountId,
@@ -15,11 +16,7 @@ import type { StartListening, StoreThunk } from '../types';
 
 const { getOperation, deleteOperation } = operationsApi.endpoints;
 const { renamePerson, deletePerson } = peopleApi.endpoints;
-const isPossibleDeletion = isAnyOf(
-  deleteOperation.matchFulfilled,
-  deleteOperation.matchRejected,
-  getOperation.matchRejected,
-);
+const isPossibleDeletion = isAnyOf(deleteOperation.matchFulfilled, getOperation.matchRejected);
 
 /** Deletes the images and analyses that `operations` use and the offline history does not. */
 function deleteUnusedFiles(operations: Operation[]): StoreThunk<Promise<void>> {
@@ -73,7 +70,7 @@ export function addHistoryEvictionListeners(startListening: StartListening): voi
   startListening({
     matcher: isPossibleDeletion,
     effect: async ({ meta, payload }, { dispatch }) => {
-      if (meta.requestStatus === 'fulfilled' || isNotFoundError(payload)) {
+      if (meta.requestStatus === 'fulfilled' || hasErrorCode(payload, 'NOT_FOUND')) {
         const { operationId } = meta.arg.originalArgs;
         const operations = dispatch(evictOperations(({ id }) => id === operationId));
         await dispatch(deleteUnusedFiles(operations));
