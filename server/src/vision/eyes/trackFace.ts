@@ -7,15 +7,22 @@ import { measureEyes } from './eyeAspectRatio.js';
 
 /** Lower than the default of `detectFaces`, which loses a head as it turns. */
 const MIN_MESH_PROBABILITY = 0.9;
+/** The mesh model can accept a low-scoring region, such as a chin and neck, beside a real face. */
+const MIN_PREFERRED_DETECTOR_SCORE = 0.5;
 
-/** Returns the largest face of a camera frame, even when it is under `MIN_FACE_SIZE`. */
-export async function findTrackedFace(image: RgbImage): Promise<DetectedFace | undefined> {
+/** Returns the faces of a camera frame, largest first, including those under `MIN_FACE_SIZE`. */
+export async function detectFrameFaces(image: RgbImage): Promise<DetectedFace[]> {
   const faces = await detectFaces(image, {
     minMeshProbability: MIN_MESH_PROBABILITY,
     skipFallbackPasses: true,
-    largestOnly: true,
   });
-  return faces.at(0);
+  const preferredFaces = faces.filter(face => face.detectorScore >= MIN_PREFERRED_DETECTOR_SCORE);
+  return preferredFaces.length > 0 ? preferredFaces : faces;
+}
+
+/** Returns the face that `trackFace` measures. */
+export async function findTrackedFace(image: RgbImage): Promise<DetectedFace | undefined> {
+  return (await detectFrameFaces(image)).at(0);
 }
 
 /** Measures the largest face of a camera frame. A frame with no face is not an error. */
