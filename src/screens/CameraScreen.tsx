@@ -31,7 +31,7 @@ export function CameraScreen({ route }: StackScreenProps<'Camera'>) {
 
   return (
     <CameraLayout
-      title="Take a photo"
+      title="Camera"
       camera={camera}
       permissionRationale="Likeness needs the camera to photograph a face."
       fallbackAction={<Button {...galleryProps} variant="secondary" />}

@@ -26,15 +26,15 @@ function EyeMeter({ label, ear }: { label: string; ear?: number }) {
   const hasValue = ear !== undefined;
   return (
     <Card accessible style={styles.meter}>
-      <View style={styles.labels}>
-        <AppText variant="caption" tone="secondary">
-          {label}
+      <AppText variant="caption" tone="secondary">
+        {label}
+      </AppText>
+      <View style={styles.reading}>
+        <AppText variant="display" tone={hasValue ? 'primary' : 'tertiary'} isTabular>
+          {hasValue ? formatEar(ear, thresholds) : '–'}
         </AppText>
         {hasValue && <AppText variant="caption">{getEyeStateLabel(ear, thresholds)}</AppText>}
       </View>
-      <AppText variant="display" tone={hasValue ? 'primary' : 'tertiary'} isTabular>
-        {hasValue ? formatEar(ear, thresholds) : '–'}
-      </AppText>
       <ProgressBar fraction={Math.min(1, (ear ?? 0) / FULL_SCALE_EAR)} />
     </Card>
   );
@@ -43,6 +43,11 @@ function EyeMeter({ label, ear }: { label: string; ear?: number }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   reversed: { flexDirection: 'row-reverse' },
-  meter: { flex: 1, gap: spacing.xs },
-  labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  meter: { flex: 1, gap: spacing.xs, paddingTop: spacing.md },
+  reading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
 });

@@ -7,6 +7,7 @@ import { CameraPanel } from './CameraPanel';
 import { CameraPrompt } from './CameraPrompt';
 import { EyeMeters } from './EyeMeters';
 import { FaceGuide } from './FaceGuide';
+import { HeaderScrim } from './HeaderScrim';
 import { PreviewArea } from './PreviewArea';
 import { getWaitingPrompt, HINT_PROMPTS, type Prompt } from './prompts';
 import { SubmissionErrorPanel } from './SubmissionErrorPanel';
@@ -46,16 +47,18 @@ export function WinkOverlay({ camera }: { camera: CameraSession }) {
 
   return (
     <>
-      {capturedUri && (
+      {capturedUri ? (
         <PreviewArea>
           <Image
             source={{ uri: capturedUri }}
             fadeDuration={0}
             style={[styles.capturedFrame, camera.facing === 'front' && styles.mirrored]}
           />
+          <HeaderScrim />
         </PreviewArea>
+      ) : (
+        <FaceGuide isHighlighted={ratios !== null} />
       )}
-      <FaceGuide isHighlighted={ratios !== null} />
       {renderPanel()}
     </>
   );

@@ -16,9 +16,7 @@ const INTERRUPTION_CAUSES: Record<InterruptionReason, string> = {
   cameraSwitched: 'The camera was switched during the check.',
   noFace: 'The face went out of view.',
   tooFar: 'The face moved too far away.',
-  tooClose: 'The face came too close.',
   tooDark: 'It became too dark to see the face.',
-  tooBright: 'It became too bright to see the face.',
 };
 
 function getChallengePrompt(challenge: Challenge, facing: CameraFacing): Prompt {
@@ -34,7 +32,9 @@ function getChallengePrompt(challenge: Challenge, facing: CameraFacing): Prompt 
   const instruction = facing === 'front' ? 'Turn your head' : 'Ask them to turn to their';
   return {
     title: `${instruction} ${expectedPose}`,
-    advice: `Step ${turnCount + 1} of ${TURN_COUNT}`,
+    advice: challenge.isTurnIncomplete
+      ? 'A little further'
+      : `Step ${turnCount + 1} of ${TURN_COUNT}`,
   };
 }
 
@@ -49,9 +49,7 @@ export function getLivenessHint(session: LivenessSession): PositioningHint | nul
 export function getLivenessPrompt(session: LivenessSession, facing: CameraFacing): Prompt {
   switch (session.phase) {
     case 'positioning':
-      return session.steadyRun
-        ? { title: 'Hold still', advice: 'A photo first, then three head turns.' }
-        : { title: 'Look at the camera', advice: 'Fit your face inside the oval.' };
+      return { title: 'Hold still', advice: 'A photo first, then three head turns.' };
     case 'challenge':
       return getChallengePrompt(session.challenge, facing);
     case 'finished':

@@ -1,10 +1,12 @@
 import type { CameraSession } from '../../hooks/useCameraSession';
 import type { PositioningHint } from '../../services/tracking/positioning';
 import type { WinkHint } from '../../services/tracking/winkSession';
+import type { IconName } from '../Icon';
 
 export interface Prompt {
   title: string;
   advice: string;
+  icon?: IconName;
   isBusy?: boolean;
 }
 
@@ -12,9 +14,7 @@ export interface Prompt {
 export const HINT_PROMPTS: Record<WinkHint | PositioningHint, Prompt> = {
   noFace: { title: 'No face in view', advice: 'Fit your face inside the oval.' },
   tooFar: { title: 'Move closer', advice: 'Your face should fill the oval.' },
-  tooClose: { title: 'Move back a little', advice: 'Keep your whole head inside the oval.' },
   tooDark: { title: 'Find more light', advice: 'Face a window or a lamp.' },
-  tooBright: { title: 'Too much light', advice: 'Step out of direct light.' },
   notFrontal: { title: 'Face the camera', advice: 'Look straight into the lens.' },
   slowConnection: { title: 'Slow connection', advice: 'Move to where the signal is stronger.' },
   noWink: { title: 'Keep the other eye wide open', advice: 'Hold the wink, and try not to smile.' },

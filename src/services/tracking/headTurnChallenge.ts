@@ -10,6 +10,8 @@ const CHALLENGE_FRAME_COUNT = 2 * TURN_COUNT - 1;
 export const NOSE_OFFSET_MARGIN = 0.03;
 /** A head that only passes through the centre would continue into a turn before its prompt. */
 const CENTER_HOLD_MS = 200;
+const MIN_STARTED_TURN_FRACTION = 0.35;
+const INCOMPLETE_TURN_DELAY_MS = 1000;
 
 export type TurnThresholds = Pick<Thresholds, 'minTurnNoseOffset' | 'maxCenterNoseOffset'>;
 export type HeadPose = Side | 'center';
@@ -28,10 +30,15 @@ export interface Challenge {
   restartDirections: Side[] | null;
   expectedPose: HeadPose;
   frameUris: string[];
-  centeredSince: number | null;
+  /** When the head reached the centre, or began the expected turn. */
+  poseStartedAt: number | null;
   /** How much of the expected turn has been made, from 0 to 1. */
   turnFraction: number;
+  /** Whether the subject began the expected turn and stopped short. */
+  isTurnIncomplete: boolean;
 }
+
+const INITIAL_STEP = { poseStartedAt: null, turnFraction: 0, isTurnIncomplete: false };
 
 /** Includes both sides, as the server requires: a tilted photo can imitate turns to one side. */
 export function pickRandomDirections(): Side[] {
@@ -59,10 +66,10 @@ export function advanceChallenge(
 }
 
 function expectNextTurn(
-  challenge: Omit<Challenge, 'expectedPose' | 'centeredSince' | 'turnFraction'>,
+  challenge: Pick<Challenge, 'status' | 'directions' | 'restartDirections' | 'frameUris'>,
 ): Challenge {
   const expectedPose = challenge.directions[countCompletedTurns(challenge)] ?? 'center';
-  return { ...challenge, expectedPose, centeredSince: null, turnFraction: 0 };
+  return { ...challenge, ...INITIAL_STEP, expectedPose };
 }
 
 function advanceTurnStep(challenge: Challenge, sample: PoseSample, minOffset: number): Challenge {
@@ -73,20 +80,29 @@ function advanceTurnStep(challenge: Challenge, sample: PoseSample, minOffset: nu
       : { ...challenge, status: 'failed' };
   }
   if (offset < minOffset) {
-    return { ...challenge, turnFraction: Math.max(0, offset / minOffset) };
+    return recordPartialTurn(challenge, Math.max(0, offset / minOffset), sample.capturedAt);
   }
   const frameUris = [...challenge.frameUris, sample.uri];
   const status = frameUris.length === CHALLENGE_FRAME_COUNT ? 'completed' : 'running';
-  return { ...challenge, status, frameUris, expectedPose: 'center', turnFraction: 0 };
+  return { ...challenge, ...INITIAL_STEP, status, frameUris, expectedPose: 'center' };
+}
+
+function recordPartialTurn(challenge: Challenge, turnFraction: number, time: number): Challenge {
+  if (turnFraction < MIN_STARTED_TURN_FRACTION) {
+    return { ...challenge, ...INITIAL_STEP, turnFraction };
+  }
+  const poseStartedAt = challenge.poseStartedAt ?? time;
+  const isTurnIncomplete = time - poseStartedAt >= INCOMPLETE_TURN_DELAY_MS;
+  return { ...challenge, turnFraction, poseStartedAt, isTurnIncomplete };
 }
 
 function advanceCenterStep(challenge: Challenge, sample: PoseSample, maxOffset: number): Challenge {
   if (Math.abs(sample.noseOffset) > maxOffset) {
-    return { ...challenge, centeredSince: null };
+    return { ...challenge, poseStartedAt: null };
   }
-  const centeredSince = challenge.centeredSince ?? sample.capturedAt;
-  if (sample.capturedAt - centeredSince < CENTER_HOLD_MS) {
-    return { ...challenge, centeredSince };
+  const poseStartedAt = challenge.poseStartedAt ?? sample.capturedAt;
+  if (sample.capturedAt - poseStartedAt < CENTER_HOLD_MS) {
+    return { ...challenge, poseStartedAt };
   }
   const frameUris = isRestarting(challenge) ? [] : [...challenge.frameUris, sample.uri];
   return expectNextTurn({ ...challenge, frameUris });

@@ -5,7 +5,7 @@ import { INITIAL_POSITIONING, updatePositioning, type Positioning } from './posi
 import type { StreamFrame } from './types';
 
 /** Wider than the limits for the frontal photo, because a turn changes a face's size and light. */
-const CHALLENGE_FRAMING_LIMITS: FramingLimits = { minFaceSize: 0.15, minLuminance: 40 };
+const CHALLENGE_FRAMING_LIMITS: FramingLimits = { minFaceSize: 0.15, minLuminance: 30 };
 /** The time allowed for one sequence of turns. Time with a framing problem is not counted. */
 const CHALLENGE_TIMEOUT_MS = 15_000;
 /** More time than this with a framing problem interrupts the challenge. */

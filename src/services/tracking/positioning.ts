@@ -3,7 +3,8 @@ import { findFramingProblem, type FramingLimits, type FramingProblem } from './f
 import { NOSE_OFFSET_MARGIN } from './headTurnChallenge';
 import type { StreamFrame, TrackedFrame } from './types';
 
-const FRONTAL_FRAMING_LIMITS: FramingLimits = { minFaceSize: 0.2, minLuminance: 60 };
+/** Smaller live faces are rejected more often. A higher `minLuminance` would refuse dark skin. */
+const FRONTAL_FRAMING_LIMITS: FramingLimits = { minFaceSize: 0.25, minLuminance: 40 };
 const MAX_FRONTAL_NOSE_OFFSET = 0.12;
 const MIN_STEADY_DURATION_MS = 700;
 

@@ -46,6 +46,15 @@ test('a partial turn reports its fraction', () => {
   expect(runChallenge([fullTurn / 2]).turnFraction).toBeCloseTo(0.5);
 });
 
+test('a turn that stays short for 1 s is incomplete', () => {
+  expect(runChallenge(Array(10).fill(0.12)).isTurnIncomplete).toBe(false);
+  expect(runChallenge(Array(11).fill(0.12)).isTurnIncomplete).toBe(true);
+});
+
+test('a head that has not moved is not an incomplete turn', () => {
+  expect(runChallenge(Array(30).fill(0.02)).isTurnIncomplete).toBe(false);
+});
+
 test('a head that swings through the centre has not returned to it', () => {
   const challenge = runChallenge([LEFT, 0, RIGHT]);
 
