@@ -12,6 +12,8 @@ const WORKER_PATH = fileURLToPath(new URL(`worker${extname(import.meta.url)}`, i
 /** A worker that spends this long on one task is terminated and replaced. */
 const TASK_TIMEOUT_MS = 60_000;
 
+const TERMINATION_TIMEOUT_MS = 2000;
+
 /** Runs the CPU-bound tasks of worker.ts in child processes, and replaces a process that dies. */
 export class WorkerPool {
   private readonly pool: workerpool.Pool;
@@ -47,12 +49,19 @@ export class WorkerPool {
     try {
       return await this.pool.exec<WorkerTasks[Name]>(taskName, parameters).timeout(TASK_TIMEOUT_MS);
     } catch (error) {
+      if (error instanceof workerpool.TerminateError) this.resumeQueue();
       throw isVisionError(error) ? new ApiError(error.errorCode, error.message) : error;
     }
   }
 
   async terminate(): Promise<void> {
-    await this.pool.terminate();
+    // Without the timeout, workerpool waits forever for the exit of a worker that has already died.
+    await Promise.allSettled([this.pool.terminate(true, TERMINATION_TIMEOUT_MS)]);
+  }
+
+  /** After a worker dies, workerpool gives its replacement a queued task only on the next `exec`. */
+  private resumeQueue(): void {
+    if (this.pool.stats().pendingTasks > 0) void this.pool.exec('getProcessId');
   }
 }
 

@@ -1,0 +1,29 @@
+import { describe, expect, vi } from 'vitest';
+import { photos } from '../support/photos.js';
+import { startTestServer } from '../support/testServer.js';
+import { runInParallel } from '../support/timing.js';
+
+const { server, it } = await startTestServer({ WORKER_COUNT: '1' });
+
+describe('a killed worker', () => {
+  it('fails one request, and its replacement serves the queue', async ({ client }) => {
+    const [processId] = await server.instance.workers.getProcessIds();
+    process.kill(processId, 'SIGSTOP');
+    const requests = runInParallel(3, () => client.upload('/recognize', { image: photos.subject }));
+    await vi.waitUntil(async () => (await client.get('/stats')).body.operationCount === 3, 20_000);
+
+    process.kill(processId, 'SIGKILL');
+
+    expect((await requests).map(response => response.status).sort()).toEqual([200, 200, 500]);
+  });
+
+  it('does not block shutdown when it was idle', async () => {
+    const [processId] = await server.instance.workers.getProcessIds();
+    process.kill(processId, 'SIGKILL');
+    await vi.waitFor(() => expect(() => process.kill(processId, 0)).toThrow('ESRCH'), 20_000);
+
+    await server.restart();
+
+    expect((await server.createClient().get('/health')).status).toBe(200);
+  });
+});
