@@ -261,7 +261,7 @@ paths:
         - { name: imageRef, in: path, required: true, schema: { type: string } }
         - name: size
           in: query
-          description: A thumbnail is a 320 px square around the largest face.
+          description: A thumbnail is a 320 px square around the largest named face, or else the largest face.
           schema: { type: string, enum: [full, thumbnail], default: full }
       responses:
         '200':

@@ -53,7 +53,12 @@ export function createServices({ database, imageFiles, workers, mailer, logger }
     imageRepository,
     images,
   );
-  const operationRunner = new OperationRunner(operationRepository, history, images);
+  const operationRunner = new OperationRunner(
+    operationRepository,
+    imageRepository,
+    history,
+    images,
+  );
 
   return {
     sessions,

@@ -1,5 +1,6 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import type { Database } from '../database/connection.js';
+import { equalsPlaceholder } from '../database/placeholders.js';
 import { sessions } from '../database/schema.js';
 
 export type SessionRow = typeof sessions.$inferSelect;
@@ -8,14 +9,15 @@ const isSession = (ownerId: string, tokenHash: string) =>
   and(eq(sessions.ownerId, ownerId), eq(sessions.tokenHash, tokenHash));
 
 export class SessionRepository {
-  constructor(private readonly database: Database) {}
+  private readonly findSessionQuery;
 
-  findSession(tokenHash: string, usedAfter: Date): SessionRow | undefined {
-    return this.database
-      .select()
-      .from(sessions)
-      .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.lastUsedAt, usedAfter)))
-      .get();
+  constructor(private readonly database: Database) {
+    const hasTokenHash = equalsPlaceholder(sessions.tokenHash, 'tokenHash');
+    this.findSessionQuery = database.select().from(sessions).where(hasTokenHash).prepare();
+  }
+
+  findSession(tokenHash: string): SessionRow | undefined {
+    return this.findSessionQuery.get({ tokenHash });
   }
 
   insertSession(ownerId: string, tokenHash: string): void {

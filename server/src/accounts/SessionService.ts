@@ -23,8 +23,9 @@ export class SessionService {
 
   /** Finds the token's unexpired session and restarts its idle timeout. */
   resumeSession(token: string): Session | undefined {
-    const session = this.sessionRepository.findSession(hashToken(token), getIdleCutoff());
-    if (session && Date.now() - session.lastUsedAt.getTime() > TOUCH_INTERVAL_MS) {
+    const session = this.sessionRepository.findSession(hashToken(token));
+    if (!session || session.lastUsedAt <= getIdleCutoff()) return undefined;
+    if (Date.now() - session.lastUsedAt.getTime() > TOUCH_INTERVAL_MS) {
       this.sessionRepository.touchSession(session.ownerId, session.tokenHash);
     }
     return session;

@@ -17,6 +17,8 @@ export function openDatabase(dataDirectory: string) {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('secure_delete = ON');
+  // 64 MB holds the name search index of 100,000 operations. A negative value is in KiB.
+  connection.pragma('cache_size = -64000');
   const database = drizzle(connection);
 
   // With foreign keys on, a migration that rebuilds a table would cascade-delete its child rows.

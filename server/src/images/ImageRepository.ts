@@ -1,18 +1,50 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connection.js';
+import { equalsPlaceholder, isInPlaceholder } from '../database/placeholders.js';
 import { faces, images, operationMatches } from '../database/schema.js';
 
 export type ImageRow = typeof images.$inferSelect;
 
+const isImage = (ownerId: string, imageId: string) =>
+  and(eq(images.ownerId, ownerId), eq(images.id, imageId));
+
+function prepareQueries(database: Database) {
+  return {
+    listOperationImages: database
+      .select({ id: images.id, operationId: images.operationId })
+      .from(images)
+      .where(
+        and(
+          equalsPlaceholder(images.ownerId, 'ownerId'),
+          isInPlaceholder(images.operationId, 'operationIds'),
+        ),
+      )
+      .orderBy(images.inputIndex)
+      .prepare(),
+    insertImage: database
+      .insert(images)
+      .values({
+        id: sql.placeholder('id'),
+        ownerId: sql.placeholder('ownerId'),
+        operationId: sql.placeholder('operationId'),
+        inputIndex: sql.placeholder('inputIndex'),
+        width: sql.placeholder('width'),
+        height: sql.placeholder('height'),
+        faceBox: sql.placeholder('faceBox'),
+      })
+      .prepare(),
+  };
+}
+
 export class ImageRepository {
-  constructor(private readonly database: Database) {}
+  private readonly queries: ReturnType<typeof prepareQueries>;
+
+  constructor(private readonly database: Database) {
+    this.queries = prepareQueries(database);
+  }
 
   findImage(ownerId: string, imageId: string): ImageRow | undefined {
-    return this.database
-      .select()
-      .from(images)
-      .where(and(eq(images.ownerId, ownerId), eq(images.id, imageId)))
-      .get();
+    return this.database.select().from(images).where(isImage(ownerId, imageId)).get();
   }
 
   listImageIds(ownerId: string): string[] {
@@ -25,19 +57,18 @@ export class ImageRepository {
   }
 
   listOperationImages(ownerId: string, operationIds: string[]) {
-    return this.database
-      .select({ id: images.id, operationId: images.operationId })
-      .from(images)
-      .where(and(eq(images.ownerId, ownerId), inArray(images.operationId, operationIds)))
-      .orderBy(images.inputIndex)
-      .all();
+    return this.queries.listOperationImages.all({
+      ownerId,
+      operationIds: JSON.stringify(operationIds),
+    });
   }
 
-  insertImage(ownerId: string, image: Omit<typeof images.$inferInsert, 'ownerId'>): void {
-    this.database
-      .insert(images)
-      .values({ ownerId, ...image })
-      .run();
+  insertImage(ownerId: string, image: Omit<ImageRow, 'ownerId'>): void {
+    this.queries.insertImage.run({ ownerId, ...image });
+  }
+
+  updateFaceBox(ownerId: string, imageId: string, faceBox: ImageRow['faceBox']): void {
+    this.database.update(images).set({ faceBox }).where(isImage(ownerId, imageId)).run();
   }
 
   /** Cascades to the face that the image belongs to. */

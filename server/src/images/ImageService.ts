@@ -38,12 +38,13 @@ export class ImageService {
     insertRows: (imageIds: string[]) => Result,
   ): Promise<Result> {
     const imageIds = newImages.map(() => randomUUID());
+    const writes = newImages.map(({ image }, index) =>
+      this.imageFiles.writeImage(ownerId, imageIds[index], image.jpeg),
+    );
     try {
-      for (const [index, { image }] of newImages.entries()) {
-        await this.imageFiles.writeImage(ownerId, imageIds[index], image.jpeg);
-      }
+      await Promise.all(writes);
       return this.database.transaction(() => {
-        for (const [index, { image, faceBox, operationId }] of newImages.entries()) {
+        for (const [index, { image, faceBox, operationId = null }] of newImages.entries()) {
           this.imageRepository.insertImage(ownerId, {
             id: imageIds[index],
             operationId,
@@ -56,6 +57,7 @@ export class ImageService {
         return insertRows(imageIds);
       });
     } catch (error) {
+      await Promise.allSettled(writes);
       await this.imageFiles.deleteImages(ownerId, imageIds);
       throw error;
     }

@@ -8,7 +8,7 @@ import {
   type PageRequest,
   type SortOrder,
 } from '../database/pagination.js';
-import { operationLandmarks, operationMatches, operations, people } from '../database/schema.js';
+import { operationMatches, operations, people } from '../database/schema.js';
 import type { Schemas } from '../http/types.js';
 import type { OperationRow } from './OperationRepository.js';
 
@@ -17,16 +17,6 @@ export interface HistoryFilter {
   from?: Date;
   to?: Date;
   searchKey?: string;
-}
-
-/** `personId` and `name` are null once the person is deleted, and `faceId` once the face is. */
-export interface NamedMatch {
-  operationId: string;
-  faceIndex: number;
-  isAlternative: boolean;
-  personId: string | null;
-  faceId: string | null;
-  name: string | null;
 }
 
 const OPERATION_ORDER: SortOrder = {
@@ -83,26 +73,6 @@ export class HistoryRepository {
           .where(getFilterCondition(operations, ownerId, filter))
           .all();
     return operationCount;
-  }
-
-  listMatches(ownerId: string, operationIds: string[]): NamedMatch[] {
-    const { operationId, faceIndex, isAlternative, personId, faceId } = operationMatches;
-    return this.database
-      .select({ operationId, faceIndex, isAlternative, personId, faceId, name: people.name })
-      .from(operationMatches)
-      .leftJoin(people, eq(people.id, personId))
-      .where(and(eq(operationMatches.ownerId, ownerId), inArray(operationId, operationIds)))
-      .orderBy(operationId, faceIndex)
-      .all();
-  }
-
-  findLandmarks(ownerId: string, operationId: string): number[][][] | undefined {
-    return this.database
-      .select({ landmarksByFace: operationLandmarks.landmarksByFace })
-      .from(operationLandmarks)
-      .innerJoin(operations, eq(operations.id, operationLandmarks.operationId))
-      .where(and(eq(operations.ownerId, ownerId), eq(operations.id, operationId)))
-      .get()?.landmarksByFace;
   }
 
   private searchOperationIds(ownerId: string, filter: HistoryFilter, page: PageRequest): string[] {

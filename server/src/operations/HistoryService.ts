@@ -42,7 +42,7 @@ export class HistoryService {
   getOperation(ownerId: string, operationId: string): Schemas['Operation'] {
     const operation = this.requireOperation(ownerId, operationId);
     const [relatedRecords] = this.loadRelatedRecords(ownerId, [operation]);
-    const landmarksByFace = this.historyRepository.findLandmarks(ownerId, operationId);
+    const landmarksByFace = this.operationRepository.findLandmarks(ownerId, operationId);
     return toOperationResponse(operation, { ...relatedRecords, landmarksByFace });
   }
 
@@ -71,7 +71,7 @@ export class HistoryService {
   private loadRelatedRecords(ownerId: string, operations: OperationRow[]) {
     const ids = operations.map(operation => operation.id);
     const images = groupByOperationId(this.imageRepository.listOperationImages(ownerId, ids));
-    const matches = groupByOperationId(this.historyRepository.listMatches(ownerId, ids));
+    const matches = groupByOperationId(this.operationRepository.listMatches(ownerId, ids));
     return ids.map(id => ({
       inputImageRefs: images.get(id)?.map(image => image.id) ?? [],
       matches: matches.get(id) ?? [],

@@ -5,6 +5,7 @@ import {
   type CreationContext,
 } from '../http/idempotency.js';
 import type { Schemas } from '../http/types.js';
+import type { ImageRepository } from '../images/ImageRepository.js';
 import type { ImageService } from '../images/ImageService.js';
 import type { HistoryService } from './HistoryService.js';
 import type { OperationRepository, OperationRow } from './OperationRepository.js';
@@ -17,6 +18,7 @@ export class OperationRunner {
 
   constructor(
     private readonly operationRepository: OperationRepository,
+    private readonly imageRepository: ImageRepository,
     private readonly history: HistoryService,
     private readonly images: ImageService,
   ) {}
@@ -68,8 +70,10 @@ export class OperationRunner {
         faceBox: faces[0].box,
         operationId,
       }));
-      await this.images.storeImages(ownerId, newImages, () => {
-        this.operationRepository.completeOperation(ownerId, operation, decideOutcome());
+      await this.images.storeImages(ownerId, newImages, ([firstImageId]) => {
+        const { thumbnailBox, ...outcome } = decideOutcome();
+        this.operationRepository.completeOperation(ownerId, operation, outcome);
+        if (thumbnailBox) this.imageRepository.updateFaceBox(ownerId, firstImageId, thumbnailBox);
       });
     } catch (cause) {
       const error = ApiError.from(cause);

@@ -1,8 +1,7 @@
 import type { Schemas } from '../http/types.js';
 import { getMeshTriangles } from '../vision/meshTriangles.js';
-import type { NamedMatch } from './HistoryRepository.js';
 import type { OperationRow } from './OperationRepository.js';
-import type { CheckResult } from './types.js';
+import type { CheckResult, NamedMatch } from './types.js';
 
 const DELETED_PERSON_NAME = 'Deleted person';
 

@@ -55,7 +55,11 @@ export function decideRecognition(
     if (isMatch(nearest)) matches.push({ ...nearest, faceIndex, isAlternative: false });
     if (isMatch(alternative)) matches.push({ ...alternative, faceIndex, isAlternative: true });
   }
-  return { result: { type: 'recognize', resultJson: { ...describeImage(input), faces } }, matches };
+  return {
+    result: { type: 'recognize', resultJson: { ...describeImage(input), faces } },
+    matches,
+    thumbnailBox: matches.length > 0 ? faces[matches[0].faceIndex].box : undefined,
+  };
 }
 
 export function decideAnalysis(input: ProcessedImage<AnalyzedFace>): CheckOutcome {

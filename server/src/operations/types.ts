@@ -17,10 +17,22 @@ export interface Match {
   faceId: string;
 }
 
+/** `personId` and `name` are null once the person is deleted, and `faceId` once the face is. */
+export interface NamedMatch {
+  operationId: string;
+  faceIndex: number;
+  isAlternative: boolean;
+  personId: string | null;
+  faceId: string | null;
+  name: string | null;
+}
+
 export interface CheckOutcome {
   result: CheckResult;
   matches?: Match[];
   landmarksByFace?: number[][][];
+  /** Replaces the largest face as the subject of the first input's thumbnail. */
+  thumbnailBox?: Box;
 }
 
 /** A check whose images the workers have processed. */

@@ -29,6 +29,13 @@ describe('recognition', () => {
     });
   });
 
+  it('shows the named face in the thumbnail, not a larger stranger', async ({ client }) => {
+    await client.enrollPerson('Ana', photos.subject);
+    const [imageRef] = (await recognizePhoto(client, photos.group)).inputImageRefs;
+    const thumbnail = (await client.get(`/images/${imageRef}`, { size: 'thumbnail' })).body;
+    expect((await recognizePhoto(client, thumbnail)).matchedNames).toEqual(['Ana']);
+  });
+
   it('gives no distance when nobody is enrolled', async ({ client }) => {
     expect((await recognizePhoto(client)).resultJson.faces).toEqual([
       { box: expect.anything(), confidence: 0 },
