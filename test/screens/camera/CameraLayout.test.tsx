@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButtons } from '../../screenActions';
 import { findPrompt, openScreen, setAppState, streamFrames } from './support';
 
 function openWithDeniedCamera(screenName = 'Wink') {
@@ -18,9 +19,9 @@ test('the camera starts once the first permission request is granted', async () 
 });
 
 test.each(['Wink', 'Liveness'])('%s offers Settings and no gallery when denied', async name => {
-  const { device, pressButton } = await openWithDeniedCamera(name);
+  const { device } = await openWithDeniedCamera(name);
 
-  await pressButton('Open Settings');
+  await pressButtons('Open Settings');
 
   expect(device.camera.settingsOpenCount).toBe(1);
   expect(screen.queryByText(/gallery/i)).toBeNull();
@@ -49,13 +50,13 @@ test('returning to the app does not prompt for a denied permission again', async
 });
 
 test('a camera that failed to start can be tried again', async () => {
-  const { device, pressButton } = await openScreen(['Wink'], fakes => {
+  const { device } = await openScreen(['Wink'], fakes => {
     fakes.device.camera.startError = new Error('The camera is in use.');
   });
   await findPrompt('Camera unavailable');
 
   device.camera.startError = null;
-  await pressButton('Try again');
+  await pressButtons('Try again');
 
   expect(await findPrompt('Wink with one eye')).toBeOnTheScreen();
 });
@@ -69,9 +70,9 @@ test('a camera that stops giving frames is shown as unavailable', async () => {
 });
 
 test('the switch button changes the camera', async () => {
-  const { device, pressButton } = await openScreen(['Wink']);
+  const { device } = await openScreen(['Wink']);
 
-  await pressButton('Switch to back camera');
+  await pressButtons('Switch to back camera');
 
   expect(device.camera.activeFacing).toBe('back');
 });
@@ -105,12 +106,12 @@ test('tracking waits while offline and resumes on reconnection', async () => {
 });
 
 test('closing the screen leaves no frame on the phone', async () => {
-  const { device, pressButton } = await openScreen(['Wink'], ({ api }) => {
+  const { device } = await openScreen(['Wink'], ({ api }) => {
     api.setDelay('trackFace', 300);
   });
   await streamFrames(1000);
 
-  await pressButton('Close');
+  await pressButtons('Close');
   await streamFrames(500);
 
   expect(device.camera.frameCount).toBeGreaterThan(3);

@@ -1,68 +1,69 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../renderApp';
-import { findButton, findPrompt, openScreen } from './support';
+import { findButton, pressButtons } from '../../screenActions';
+import { findPrompt, openScreen } from './support';
 
 const CAMERA_PATH = ['Analyze', 'Add photo', 'Camera'];
 
 test('the shutter returns the photo to the screen that asked for it', async () => {
-  const { api, pressButton } = await openScreen(CAMERA_PATH);
+  const { api } = await openScreen(CAMERA_PATH);
 
-  await pressButton('Take photo');
+  await pressButtons('Take photo');
   await findButton('Replace photo');
-  await pressButton('Analyze');
+  await pressButtons('Analyze');
 
   expect(api.getRequests('analyzeFaces')[0]?.body.image).toMatch(/\/photo\.jpg$/);
 });
 
 test('the gallery shortcut returns the chosen photo', async () => {
-  const { api, device, pressButton } = await openScreen(CAMERA_PATH);
+  const { api, device } = await openScreen(CAMERA_PATH);
   device.gallery.selection = 'portrait.jpg';
 
-  await pressButton('Choose from gallery');
+  await pressButtons('Choose from gallery');
   await findButton('Replace photo');
-  await pressButton('Analyze');
+  await pressButtons('Analyze');
 
   expect(api.getRequests('analyzeFaces')[0]?.body.image).toMatch(/\/portrait\.jpg$/);
 });
 
 test('cancelling the gallery leaves the camera ready', async () => {
-  const { device, pressButton } = await openScreen(CAMERA_PATH);
+  const { device } = await openScreen(CAMERA_PATH);
   device.gallery.selection = null;
 
-  await pressButton('Choose from gallery');
+  await pressButtons('Choose from gallery');
 
   expect(await findButton('Take photo')).toBeEnabled();
 });
 
 test('with camera access denied, the gallery still gives a photo', async () => {
-  const { pressButton } = await openScreen(CAMERA_PATH, ({ device }) => {
+  await openScreen(CAMERA_PATH, ({ device }) => {
     device.camera.permission = 'denied';
   });
 
-  await pressButton('Choose from gallery');
+  await pressButtons('Choose from gallery');
 
   expect(await findButton('Replace photo')).toBeOnTheScreen();
 });
 
 test('a failed photo is reported and can be taken again', async () => {
-  const { device, pressButton } = await openScreen(CAMERA_PATH);
+  const { device } = await openScreen(CAMERA_PATH);
   device.camera.captureError = new Error('The capture failed.');
 
-  await pressButton('Take photo');
+  await pressButtons('Take photo');
 
   expect(await findPrompt('Couldn’t take the photo')).toBeOnTheScreen();
   expect(await findButton('Take photo')).toBeEnabled();
 });
 
 test('a photo that arrives after Close is deleted', async () => {
-  const { device, pressButton } = await openScreen(CAMERA_PATH);
+  const { device } = await openScreen(CAMERA_PATH);
   const uri = await device.platform.gallery.pickImage();
   jest
     .spyOn(device.platform.gallery, 'pickImage')
     .mockReturnValue(new Promise(resolve => setTimeout(resolve, 3000, uri)));
 
-  await pressButton('Choose from gallery');
-  await pressButton('Close');
+  await pressButtons('Choose from gallery');
+  await pressButtons('Close');
   await advanceTime(3000);
 
   expect(await findButton('Add photo')).toBeOnTheScreen();

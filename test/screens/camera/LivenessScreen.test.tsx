@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import type { FakeApi } from '../../fakeApi';
 import { buildTrackedFrame } from '../../factories';
-import { findButton, findPrompt, openScreen, setAppState, streamFrames } from './support';
+import { pressButtons } from '../../screenActions';
+import { findPrompt, findResultScreen, openScreen, setAppState, streamFrames } from './support';
 
 const TURN_PROMPT = /turn .* (left|right)$/i;
 const OPPOSITE_SIDES = { left: 'right', right: 'left' } as const;
@@ -36,7 +37,7 @@ test('three turns submit the photo, five frames and the prompted directions', as
   const { api } = await openScreen(['Liveness']);
 
   const directions = await followPrompts(api);
-  await findButton('Export PNG');
+  await findResultScreen();
 
   expect(api.getRequests('checkLiveness').map(request => request.body)).toEqual([
     {
@@ -59,7 +60,7 @@ test('no photo or frame is left on the phone after the check', async () => {
   const { api, device } = await openScreen(['Liveness']);
 
   await followPrompts(api);
-  await findButton('Export PNG');
+  await findResultScreen();
 
   expect(device.temporaryFiles.size).toBe(0);
 });
@@ -156,25 +157,25 @@ test('leaving the app stops the check and submits nothing', async () => {
 });
 
 test('a check that stopped offline can be tried again after reconnection', async () => {
-  const { api, device, pressButton } = await openScreen(['Liveness']);
+  const { api, device } = await openScreen(['Liveness']);
   await readDirection();
   device.setOnline(false);
   await findPrompt(/connection was lost/);
 
   device.setOnline(true);
-  await pressButton('Try again');
+  await pressButtons('Try again');
   await followPrompts(api);
 
-  expect(await findButton('Export PNG')).toBeOnTheScreen();
+  expect(await findResultScreen()).toBeOnTheScreen();
 });
 
 test('Retry after a server error sends the same files with the same idempotency key', async () => {
-  const { api, pressButton } = await openScreen(['Liveness']);
+  const { api } = await openScreen(['Liveness']);
   api.failNext('checkLiveness');
   await followPrompts(api);
 
-  await pressButton('Retry');
-  await findButton('Export PNG');
+  await pressButtons('Retry');
+  await findResultScreen();
 
   const [first, second] = api.getRequests('checkLiveness');
   expect(second).toMatchObject({ body: first!.body, idempotencyKey: first!.idempotencyKey });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import type { FakeApi } from '../../fakeApi';
 import { buildTrackedFrame } from '../../factories';
-import { findButton, findPrompt, openScreen, streamFrames } from './support';
+import { findButton, pressButtons } from '../../screenActions';
+import { findPrompt, findResultScreen, openScreen, streamFrames } from './support';
 
 const OPEN = buildTrackedFrame();
 const WINK = buildTrackedFrame({ earLeft: 0.1 });
@@ -52,13 +53,13 @@ test('the frame that triggered the rule is sent for confirmation', async () => {
 test('a confirmed wink opens the Result', async () => {
   await openAndWink();
 
-  expect(await findButton('Export PNG')).toBeOnTheScreen();
+  expect(await findResultScreen()).toBeOnTheScreen();
 });
 
 test('no frame is left on the phone after a confirmed wink', async () => {
   const { device } = await openAndWink();
 
-  await findButton('Export PNG');
+  await findResultScreen();
 
   expect(device.temporaryFiles.size).toBe(0);
 });
@@ -73,21 +74,21 @@ test('a wink that the server rejects shows Not confirmed with its confidence', a
 });
 
 test('Try again after Not confirmed captures a new wink', async () => {
-  const { api, pressButton } = await openAndWink(fakeApi =>
+  const { api } = await openAndWink(fakeApi =>
     fakeApi.setResults('confirmWink', UNCONFIRMED_RESULT, { confirmed: true }),
   );
 
-  await pressButton('Try again');
+  await pressButtons('Try again');
   api.setResults('trackFace', WINK);
 
   expect(await findPrompt('Confirmed')).toBeOnTheScreen();
 });
 
 test('Retry after a timeout sends the same frame with the same idempotency key', async () => {
-  const { api, pressButton } = await openAndWink(fakeApi => fakeApi.timeOutNext('confirmWink'));
+  const { api } = await openAndWink(fakeApi => fakeApi.timeOutNext('confirmWink'));
   await findPrompt('Server slow, retry');
 
-  await pressButton('Retry');
+  await pressButtons('Retry');
   await findPrompt('Confirmed');
 
   const [first, second] = api.getRequests('confirmWink');
@@ -95,19 +96,19 @@ test('Retry after a timeout sends the same frame with the same idempotency key',
 });
 
 test('Try again after a refused frame returns to the camera', async () => {
-  const { pressButton } = await openAndWink(api => api.refuseNext('confirmWink', 'NO_FACE'));
+  await openAndWink(api => api.refuseNext('confirmWink', 'NO_FACE'));
   await findPrompt('No face found');
 
-  await pressButton('Try again');
+  await pressButtons('Try again');
 
   expect(await findPrompt('Wink with one eye')).toBeOnTheScreen();
 });
 
 test('a confirmation that arrives after Close opens no Result', async () => {
-  const { pressButton } = await openAndWink(api => api.setDelay('confirmWink', 1000));
+  await openAndWink(api => api.setDelay('confirmWink', 1000));
   await findPrompt('Checking the wink');
 
-  await pressButton('Close');
+  await pressButtons('Close');
   await streamFrames(3000);
 
   expect(await findButton('Wink')).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { createFakes, type Fakes } from '../../createFakes';
 import { advanceTime, renderApp } from '../../renderApp';
+import { pressButtons } from '../../screenActions';
 
 const RENDER_INTERVAL_MS = 250;
 
@@ -9,12 +10,13 @@ type ArrangeFakes = (fakes: Fakes) => void;
 
 beforeEach(() => jest.clearAllMocks());
 
-export function findButton(name: string) {
-  return screen.findByRole('button', { name }, { timeout: 5000 });
-}
-
+/** Waits longer than `findByText`, because a prompt can follow seconds of frames. */
 export function findPrompt(text: string | RegExp) {
   return screen.findByText(text, {}, { timeout: 5000 });
+}
+
+export function findResultScreen() {
+  return findPrompt('Export PNG');
 }
 
 /** Launches the app and presses `buttonNames` in order, starting on Home. */
@@ -22,11 +24,8 @@ export async function openScreen(buttonNames: string[], arrangeFakes?: ArrangeFa
   const fakes = createFakes();
   arrangeFakes?.(fakes);
   const app = await renderApp({ fakes });
-  const pressButton = async (name: string) => app.user.press(await findButton(name));
-  for (const name of buttonNames) {
-    await pressButton(name);
-  }
-  return { ...app, pressButton };
+  await pressButtons(...buttonNames);
+  return app;
 }
 
 /** Advances in steps, because React runs no effect until one `advanceTime` call has ended. */
