@@ -28,6 +28,8 @@ export class WorkerPool {
       forkOpts: {
         serialization: 'advanced',
         execArgv: process.execArgv,
+        // glibc's per-thread arenas would keep tens of megabytes of freed image buffers.
+        env: { ...process.env, MALLOC_ARENA_MAX: '1' },
         // A signal to the server's process group must not end the workers before requests drain.
         // They exit when their IPC channel closes.
         detached: true,
