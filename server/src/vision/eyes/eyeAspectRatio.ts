@@ -11,16 +11,25 @@ import { LANDMARK } from '../landmarks.js';
 import type { Mesh } from '../mesh.js';
 import { runModel } from '../models.js';
 import { sampleTensor, type TensorFormat } from '../sampling.js';
+import type { Side } from '../types.js';
 
 export interface EyeAspectRatios {
   earLeft: number;
   earRight: number;
 }
 
-/** Side of the iris model's crop, as a multiple of the distance between the eye's corners. */
-const CROP_SCALE = 2.3;
-/** Moving the crop towards the brow lowers the EAR of a closed eye but not that of an open eye. */
-const CROP_SHIFT_Y = -0.1;
+/**
+ * Lengths are multiples of the distance between the eye's corners. The two crops have different
+ * errors, so their mean EAR gives fewer false winks than either alone.
+ */
+const EYE_CROPS = [
+  { scale: 2.3, shiftY: 0 },
+  { scale: 2, shiftY: -0.2 },
+];
+const CORNER_INDICES = {
+  left: [LANDMARK.leftEyeInner, LANDMARK.leftEyeOuter],
+  right: [LANDMARK.rightEyeInner, LANDMARK.rightEyeOuter],
+};
 const INPUT_FORMAT: TensorFormat = {
   width: 64,
   height: 64,
@@ -40,24 +49,34 @@ export function calculateEyeAspectRatio([p1, p2, p3, p4, p5, p6]: Point[]): numb
 
 /** Measures each eye with the iris model, because the face mesh moves both eyelids together. */
 export async function measureEyes(image: RgbImage, face: Mesh): Promise<EyeAspectRatios> {
-  const leftCrop = createEyeCrop(face, LANDMARK.leftEyeInner, LANDMARK.leftEyeOuter);
-  const rightCrop = createEyeCrop(face, LANDMARK.rightEyeInner, LANDMARK.rightEyeOuter);
   return {
-    // The model expects the outer corner on the left of its input.
-    earLeft: await measureEye(image, mirrorCrop(leftCrop)),
-    earRight: await measureEye(image, rightCrop),
+    earLeft: await measureEye(image, face, 'left'),
+    earRight: await measureEye(image, face, 'right'),
   };
 }
 
-function createEyeCrop({ landmarks, square }: Mesh, innerIndex: number, outerIndex: number): Crop {
-  const center = calculateCentroid([landmarks[innerIndex], landmarks[outerIndex]]);
-  const size = calculatePointDistance(landmarks[innerIndex], landmarks[outerIndex]);
-  return createSquareCrop({ center, size, angle: square.angle }, CROP_SCALE, CROP_SHIFT_Y);
+async function measureEye(image: RgbImage, face: Mesh, side: Side): Promise<number> {
+  const [innerCorner, outerCorner] = CORNER_INDICES[side].map(index => face.landmarks[index]);
+  const eyeSquare = {
+    center: calculateCentroid([innerCorner, outerCorner]),
+    size: calculatePointDistance(innerCorner, outerCorner),
+    angle: face.square.angle,
+  };
+  let ratioSum = 0;
+  for (const { scale, shiftY } of EYE_CROPS) {
+    const crop = createSquareCrop(eyeSquare, scale, shiftY);
+    // The model expects the outer corner on the left of its input.
+    const contour = await findEyeContour(image, side === 'left' ? mirrorCrop(crop) : crop);
+    ratioSum += calculateEyeAspectRatio(contour);
+  }
+  return ratioSum / EYE_CROPS.length;
 }
 
-async function measureEye(image: RgbImage, crop: Crop): Promise<number> {
+/** Returns p1…p6 in pixels of the model's input. */
+async function findEyeContour(image: RgbImage, crop: Crop): Promise<Point[]> {
   const { coordinates } = await runModel('iris', sampleTensor(image, crop, INPUT_FORMAT));
-  return calculateEyeAspectRatio(
-    CONTOUR_INDICES.map(index => ({ x: coordinates[3 * index], y: coordinates[3 * index + 1] })),
-  );
+  return CONTOUR_INDICES.map(index => ({
+    x: coordinates[3 * index],
+    y: coordinates[3 * index + 1],
+  }));
 }
