@@ -1,4 +1,4 @@
-import { describe, expect, onTestFinished, vi } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 import { MAX_QUEUED_TASKS_PER_WORKER } from '../../src/workers/TaskQueue.js';
 import { expectError } from '../support/assertions.js';
 import { photos } from '../support/photos.js';
