@@ -26,7 +26,10 @@ const HUMAN_MODELS: Record<string, ModelSignature> = {
       faceLogit: 'StatefulPartitionedCall/model_1/conv2d_31/BiasAdd',
     },
   },
-  iris: { inputShape: [1, 3, 64, 64], outputs: { coordinates: 'Identity' } },
+  iris: {
+    inputShape: [1, 3, 64, 64],
+    outputs: { coordinates: 'StatefulPartitionedCall/model/conv_eyes_contours_and_brows/BiasAdd' },
+  },
   faceres: {
     inputShape: [1, 3, 224, 224],
     outputs: {

@@ -95,8 +95,6 @@ export function convertGraphModel(modelPath: string, signature: ModelSignature):
         const nhwc = graph.addNode('Transpose', [getTensor(input[0])], { perm: [0, 2, 3, 1] });
         return graph.addNode('Flatten', [nhwc]);
       }
-      case 'ConcatV2':
-        return graph.addNode('Concat', input.slice(0, -1).map(getTensor), { axis: 1 });
       default:
         return graph.addNode(getElementwiseOperator(op), input.map(getTensor));
     }
