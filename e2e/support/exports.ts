@@ -1,5 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import type { Page } from '@playwright/test';
+import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { getButton } from './actions';
 
 /** Presses the export button and returns the path of the file that reached the share sheet. */
@@ -17,6 +17,12 @@ export async function exportFile(page: Page, format: 'PNG' | 'PDF'): Promise<str
 
 /** Exports a PDF and returns the text of each page, with one space between columns. */
 export async function exportPdfPages(page: Page): Promise<string[]> {
-  const text = execFileSync('pdftotext', ['-layout', await exportFile(page, 'PDF'), '-']);
-  return text.toString().replace(/ +/g, ' ').split('\f').slice(0, -1);
+  const url = await exportFile(page, 'PDF');
+  const pdf = await getDocument({ url, verbosity: VerbosityLevel.ERRORS }).promise;
+  const pageTexts = [];
+  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+    const { items } = await (await pdf.getPage(pageNumber)).getTextContent();
+    pageTexts.push(items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join(''));
+  }
+  return pageTexts;
 }
