@@ -12,20 +12,21 @@ import type { Mesh } from '../mesh.js';
 import { runModel } from '../models.js';
 import { sampleTensor, type TensorFormat } from '../sampling.js';
 import type { Side } from '../types.js';
+import { MIN_OPEN_EAR } from './thresholds.js';
 
 export interface EyeAspectRatios {
   earLeft: number;
   earRight: number;
 }
 
-/**
- * Lengths are multiples of the distance between the eye's corners. The two crops have different
- * errors, so their mean EAR gives fewer false winks than either alone.
- */
-const EYE_CROPS = [
-  { scale: 2.3, shiftY: 0 },
-  { scale: 2, shiftY: -0.2 },
-];
+/** Lengths are multiples of the distance between the eye's corners. */
+interface EyeFraming {
+  scale: number;
+  shiftY: number;
+}
+
+const CENTERED_FRAMING: EyeFraming = { scale: 2.3, shiftY: 0 };
+const RAISED_FRAMING: EyeFraming = { scale: 2, shiftY: -0.2 };
 const CORNER_INDICES = {
   left: [LANDMARK.leftEyeInner, LANDMARK.leftEyeOuter],
   right: [LANDMARK.rightEyeInner, LANDMARK.rightEyeOuter],
@@ -47,36 +48,33 @@ export function calculateEyeAspectRatio([p1, p2, p3, p4, p5, p6]: Point[]): numb
   return heightSum / (2 * calculatePointDistance(p1, p4));
 }
 
-/** Measures each eye with the iris model, because the face mesh moves both eyelids together. */
+/**
+ * Measures each eye with the iris model, because the face mesh moves both eyelids together. Unless
+ * both eyes are open, the result is the mean of two framings, which gives fewer false winks.
+ */
 export async function measureEyes(image: RgbImage, face: Mesh): Promise<EyeAspectRatios> {
+  const earLeft = await measureEye(image, face, 'left', CENTERED_FRAMING);
+  const earRight = await measureEye(image, face, 'right', CENTERED_FRAMING);
+  if (Math.min(earLeft, earRight) > MIN_OPEN_EAR) return { earLeft, earRight };
   return {
-    earLeft: await measureEye(image, face, 'left'),
-    earRight: await measureEye(image, face, 'right'),
+    earLeft: (earLeft + (await measureEye(image, face, 'left', RAISED_FRAMING))) / 2,
+    earRight: (earRight + (await measureEye(image, face, 'right', RAISED_FRAMING))) / 2,
   };
 }
 
-async function measureEye(image: RgbImage, face: Mesh, side: Side): Promise<number> {
-  const [innerCorner, outerCorner] = CORNER_INDICES[side].map(index => face.landmarks[index]);
-  const eyeSquare = {
-    center: calculateCentroid([innerCorner, outerCorner]),
-    size: calculatePointDistance(innerCorner, outerCorner),
-    angle: face.square.angle,
-  };
-  let ratioSum = 0;
-  for (const { scale, shiftY } of EYE_CROPS) {
-    const crop = createSquareCrop(eyeSquare, scale, shiftY);
-    // The model expects the outer corner on the left of its input.
-    const contour = await findEyeContour(image, side === 'left' ? mirrorCrop(crop) : crop);
-    ratioSum += calculateEyeAspectRatio(contour);
-  }
-  return ratioSum / EYE_CROPS.length;
-}
-
-/** Returns p1…p6 in pixels of the model's input. */
-async function findEyeContour(image: RgbImage, crop: Crop): Promise<Point[]> {
+async function measureEye(image: RgbImage, face: Mesh, side: Side, framing: EyeFraming) {
+  const crop = createEyeCrop(face, side, framing);
   const { coordinates } = await runModel('iris', sampleTensor(image, crop, INPUT_FORMAT));
-  return CONTOUR_INDICES.map(index => ({
-    x: coordinates[3 * index],
-    y: coordinates[3 * index + 1],
-  }));
+  return calculateEyeAspectRatio(
+    CONTOUR_INDICES.map(index => ({ x: coordinates[3 * index], y: coordinates[3 * index + 1] })),
+  );
+}
+
+function createEyeCrop(face: Mesh, side: Side, { scale, shiftY }: EyeFraming): Crop {
+  const [innerCorner, outerCorner] = CORNER_INDICES[side].map(index => face.landmarks[index]);
+  const center = calculateCentroid([innerCorner, outerCorner]);
+  const size = calculatePointDistance(innerCorner, outerCorner);
+  const crop = createSquareCrop({ center, size, angle: face.square.angle }, scale, shiftY);
+  // The model expects the outer corner on the left of its input.
+  return side === 'left' ? mirrorCrop(crop) : crop;
 }
