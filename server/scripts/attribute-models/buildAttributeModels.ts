@@ -23,7 +23,6 @@ function buildAgeGenderModel(name: string): Uint8Array {
   tensor = network.addRelu(network.addSeparableConvolution(tensor, 'exit_flow/separable_conv'));
 
   const features = addGlobalAveragePool(network, tensor);
-  network.addOutput('features', features);
   network.addOutput('age', network.addDense(features, 'fc/age'));
   network.addOutput('genderLogits', network.addDense(features, 'fc/gender'));
   return network.encodeModel(name);

@@ -18,7 +18,7 @@ const STEP_TOLERANCE = 1e-7;
  * Standardises each feature and appends a constant column for the bias. `toLinearModel` converts
  * coefficients of that matrix back to the units of the unscaled features.
  */
-export function buildDesignMatrix(samples: Sample<unknown>[]) {
+function buildDesignMatrix(samples: Sample<unknown>[]) {
   const features = new Matrix(samples.map(sample => sample.features));
   const means = features.mean('column');
   const scales = features.standardDeviation('column').map(deviation => deviation || 1);
@@ -34,7 +34,7 @@ export function buildDesignMatrix(samples: Sample<unknown>[]) {
 }
 
 /** Hessian of `l2Penalty / 2 × |weights|²`. The bias, which comes last, is not penalised. */
-export function buildPenaltyMatrix(coefficientCount: number, l2Penalty: L2Penalty): Matrix {
+function buildPenaltyMatrix(coefficientCount: number, l2Penalty: L2Penalty): Matrix {
   const penalties = Array.isArray(l2Penalty)
     ? l2Penalty
     : new Array<number>(coefficientCount - 1).fill(l2Penalty);
@@ -66,7 +66,7 @@ function computeNewtonStep(
         (values, index) =>
           (samples[index].weight ?? 1) * values[row] * (Number(row === column) - values[column]),
       );
-      const block = transposedDesign.mmul(design.clone().mulColumnVector(curvatures));
+      const block = transposedDesign.mmulByTranspose(curvatures);
       if (row === column) block.add(penalty);
       hessian.setSubMatrix(block, row * blockSize, column * blockSize);
       hessian.setSubMatrix(block, column * blockSize, row * blockSize);
