@@ -1,5 +1,5 @@
 import type { Database } from '../database/connection.js';
-import { eraseRows, requestVacuum } from '../database/erasure.js';
+import { requestVacuum, truncateWal } from '../database/erasure.js';
 import { ApiError, requireRecord } from '../http/ApiError.js';
 import type { Schemas } from '../http/types.js';
 import type { ImageFileStore } from '../images/ImageFileStore.js';
@@ -73,11 +73,12 @@ export class AccountService {
 
     await this.attemptLimiter.deleteAccountCounters(email);
     this.galleries.evictGallery(ownerId);
-    eraseRows(this.database, () => {
+    this.database.transaction(() => {
       this.accountRepository.deleteAccount(ownerId);
       requestVacuum(this.database);
     });
     await this.imageFiles.deleteOwnerDirectory(ownerId);
+    truncateWal(this.database);
   }
 
   private startSession(account: AccountRow): Schemas['Session'] {

@@ -2,13 +2,11 @@ import type { Database } from './connection.js';
 import { vacuumRequests } from './schema.js';
 
 /**
- * Runs `deleteRows` in a transaction and removes the deleted bytes from disk. `secure_delete`
- * zeroes them in the database file; the checkpoint discards the older page copies in the WAL.
+ * Must follow every erasure. `secure_delete` zeroes deleted rows in the database file, and this
+ * checkpoint discards the older page copies in the WAL.
  */
-export function eraseRows<Result>(database: Database, deleteRows: () => Result): Result {
-  const result = database.transaction(deleteRows);
-  truncateWal(database);
-  return result;
+export function truncateWal(database: Database): void {
+  database.$client.pragma('wal_checkpoint(TRUNCATE)');
 }
 
 /** Page splits leave copies of index keys, such as names and emails, that only VACUUM removes. */
@@ -23,8 +21,4 @@ export function runRequestedVacuum(database: Database): void {
     database.delete(vacuumRequests).run();
   }
   truncateWal(database);
-}
-
-function truncateWal(database: Database): void {
-  database.$client.pragma('wal_checkpoint(TRUNCATE)');
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/connection.js';
-import { eraseRows } from '../database/erasure.js';
+import { truncateWal } from '../database/erasure.js';
 import { requireRecord } from '../http/ApiError.js';
 import type { Box, StorableImage } from '../vision/types.js';
 import type { ImageFileStore } from './ImageFileStore.js';
@@ -68,7 +68,9 @@ export class ImageService {
    * deletes the files of the image ids that it returned.
    */
   eraseImages(ownerId: string, deleteRows: () => string[]): Promise<void> {
-    return this.imageFiles.deleteImages(ownerId, eraseRows(this.database, deleteRows));
+    const imageIds = this.database.transaction(deleteRows);
+    // The checkpoint comes last, because it can fail on a full disk.
+    return this.imageFiles.deleteImages(ownerId, imageIds).then(() => truncateWal(this.database));
   }
 
   /** Must run before the server accepts requests. */

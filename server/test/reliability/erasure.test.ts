@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { describe, expect, onTestFinished, vi } from 'vitest';
+import { rateLimits, resetCodes, sessions } from '../../src/database/schema.js';
 import { createLogger } from '../../src/logger.js';
 import { scheduleMaintenance } from '../../src/maintenance.js';
 import { FaceRepository } from '../../src/people/FaceRepository.js';
@@ -24,11 +25,11 @@ function runMaintenanceFor(durationMs: number): void {
 describe('erasure', () => {
   // Each case has its own stranger, so that no other record holds the same bytes.
   it.for([
-    ['face', 1, (client, person) => client.delete(`/faces/${person.faces[0].id}`)],
-    ['person', 2, (client, person) => client.delete(`/people/${person.id}`)],
-    ['account', 3, deleteAccount],
+    ['a face', 1, (client, person) => client.delete(`/faces/${person.faces[0].id}`)],
+    ['a person', 2, (client, person) => client.delete(`/people/${person.id}`)],
+    ['an account', 3, deleteAccount],
   ])(
-    'of a %s removes the embedding and the photo',
+    'of %s removes the embedding and the photo',
     async ([, strangerIndex, eraseRecord], { session, client }) => {
       const ownerId = session.account.id;
       const person = await client.enrollPerson('Ana', await createStrangerPhoto(strangerIndex));
@@ -67,6 +68,19 @@ describe('erasure', () => {
     expect(listFiles()).toEqual(unrelated.inputImageRefs);
   });
 
+  it('of a person takes effect when the WAL checkpoint fails', async ({ client, listFiles }) => {
+    const { id } = await client.enrollPerson('Ana', photos.subject);
+    vi.spyOn(database.$client, 'pragma').mockImplementationOnce(() => {
+      throw new Error('database or disk is full');
+    });
+
+    expect((await client.delete(`/people/${id}`)).status).toBe(500);
+
+    expect(listFiles()).toEqual([]);
+    const { body } = await client.upload('/recognize', { image: photos.subject });
+    expect(body).toMatchObject({ status: 'done', matchedNames: [] });
+  });
+
   it('of a person leaves no byte of their name within an hour', async ({ client }) => {
     const { id } = await client.enrollPerson('Bartholomew', photos.subject);
     await client.upload('/recognize', { image: photos.subject });
@@ -90,13 +104,13 @@ describe('erasure', () => {
         services.people.createPerson({ ownerId: account.id }, `Wilhelmina ${index}`);
       }
     });
-    const traces = [account.id, email, hash('sha256', email), 'ilhelmina'];
-    for (const trace of traces) expect(server.findFilesContaining(trace)).not.toEqual([]);
+    const identifiers = [account.id, email, hash('sha256', email), 'ilhelmina'];
+    for (const text of identifiers) expect(server.findFilesContaining(text)).not.toEqual([]);
 
     await deleteAccount(client);
     runMaintenanceFor(60 * MINUTE_MS);
 
-    for (const trace of traces) expect(server.findFilesContaining(trace)).toEqual([]);
+    for (const text of identifiers) expect(server.findFilesContaining(text)).toEqual([]);
     expect(database.$client.pragma('freelist_count', { simple: true })).toBe(0);
   });
 
@@ -127,5 +141,20 @@ describe('maintenance', () => {
     });
     await client.upload('/recognize', { image: photos.subject });
     expect(operations).toMatchObject([{ status: 'pending' }]);
+  });
+
+  it.for([
+    ['sessions', sessions, { lastUsedAt: new Date(0) }],
+    ['reset codes', resetCodes, { expiresAt: new Date(0) }],
+    ['attempt counters', rateLimits, { expire: 0 }],
+  ])('deletes %s only once they expire', async ([, table, expiredFields], { session }) => {
+    await session.client.post('/auth/reset', { email: session.email });
+    runMaintenanceFor(MINUTE_MS);
+    expect(await database.$count(table)).toBeGreaterThan(0);
+
+    database.update(table).set(expiredFields).run();
+    runMaintenanceFor(MINUTE_MS);
+
+    expect(await database.$count(table)).toBe(0);
   });
 });
