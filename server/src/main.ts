@@ -8,6 +8,8 @@ process.umask(0o077);
 
 try {
   const config = parseConfig(productionConfigSchema, process.env);
+  // VACUUM would otherwise copy the embeddings to the system's temporary directory.
+  process.env.SQLITE_TMPDIR = config.DATA_DIRECTORY;
   const server = await createServer(config, {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     logger: createLogger(config.LOG_LEVEL),
