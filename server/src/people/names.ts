@@ -2,16 +2,19 @@ import { ApiError } from '../http/ApiError.js';
 
 export const MAX_NAME_LENGTH = 60;
 
+/** Hyphens, brackets, double quotes and slashes. */
+const WORD_SEPARATOR_PATTERN = /[\p{Pd}()[\]"“”„«»/]/gu;
+
 export interface PersonName {
   name: string;
   /** Equal for names that differ only in case, apostrophe style or invisible characters. */
   uniqueKey: string;
-  /** Orders and searches names. Also ignores accents, and treats a hyphen as a space. */
+  /** Orders and searches names. Also ignores accents, and replaces word separators with spaces. */
   searchKey: string;
 }
 
-export function parseName(typedName: string): PersonName {
-  const name = normalizeText(typedName);
+export function parseName(rawName: string): PersonName {
+  const name = normalizeText(rawName);
   if (/[\p{Cc}\p{Cs}]/u.test(name)) {
     throw new ApiError('VALIDATION_FAILED', 'name must not contain control characters');
   }
@@ -26,7 +29,7 @@ export function createSearchKey(text: string): string {
   return createUniqueKey(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/\p{Pd}/gu, ' ');
+    .replace(WORD_SEPARATOR_PATTERN, ' ');
 }
 
 function normalizeText(text: string): string {

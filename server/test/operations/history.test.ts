@@ -17,7 +17,7 @@ async function listIds(client, query): Promise<string[]> {
 describe('filters', async () => {
   const { client } = await server.registerAccount();
   const zoe = await client.enrollPerson('Zoë Smith-Jones', photos.subject);
-  await client.enrollPerson('Ben Smith', photos.stranger);
+  await client.enrollPerson('Ben Smith “Tiny” (Reception)', photos.stranger);
   const zoeVerified = await runCheck(client, '/verify', {
     firstImage: photos.subject,
     personId: zoe.id,
@@ -26,7 +26,7 @@ describe('filters', async () => {
   const benRecognized = await runCheck(client, '/recognize', { image: photos.stranger });
   const wink = await runCheck(client, '/wink', { image: photos.subject });
 
-  it.for([
+  describe.for([
     [{}, [wink, benRecognized, bothRecognized, zoeVerified]],
     [{ type: 'recognize' }, [benRecognized, bothRecognized]],
     [{ from: bothRecognized.createdAt, to: wink.createdAt }, [benRecognized, bothRecognized]],
@@ -34,18 +34,22 @@ describe('filters', async () => {
     [{ search: 'smi' }, [benRecognized, bothRecognized, zoeVerified]],
     [{ search: 'jones', type: 'verify' }, [zoeVerified]],
     [{ search: 'ben s', to: benRecognized.createdAt }, [bothRecognized]],
+    [{ search: 'rec' }, [benRecognized, bothRecognized]],
+    [{ search: '"tiny"' }, [benRecognized, bothRecognized]],
     [{ search: 'mith' }, []],
     [{ search: '%' }, []],
-  ])('pages and counts filter %#', async ([filter, expectedOperations]) => {
+  ])('filter %#', ([filter, expectedOperations]) => {
+    const query = { ...filter, limit: 1 };
     const expectedIds = expectedOperations.map(operation => operation.id);
-    expect(await listIds(client, { ...filter, limit: 1 })).toEqual(expectedIds);
 
-    const { body } = await client.get('/operations', {
-      ...filter,
-      limit: 1,
-      includeTotalCount: true,
+    it('pages through the matching operations', async () => {
+      expect(await listIds(client, query)).toEqual(expectedIds);
     });
-    expect(body.totalCount).toBe(expectedIds.length);
+
+    it('counts the matching operations', async () => {
+      const { body } = await client.get('/operations', { ...query, includeTotalCount: true });
+      expect(body.totalCount).toBe(expectedIds.length);
+    });
   });
 
   it('counts people, faces and the operations of an interval', async () => {
