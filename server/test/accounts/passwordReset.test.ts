@@ -5,7 +5,13 @@ import { PASSWORD } from '../support/ApiClient.js';
 import { expectError } from '../support/assertions.js';
 import { REJECTED_RECIPIENT, startSmtpServer } from '../support/smtpServer.js';
 import { startTestServer } from '../support/testServer.js';
-import { advanceClock, MINUTE_MS, runDuringNextTask, runInParallel } from '../support/timing.js';
+import {
+  advanceClock,
+  MINUTE_MS,
+  POLLING_TIMEOUT_MS,
+  runDuringNextTask,
+  runInParallel,
+} from '../support/timing.js';
 
 const NEW_PASSWORD = 'a new password';
 
@@ -16,13 +22,13 @@ const { server, it } = await startTestServer(
   createSmtpMailer(smtp.url, 'likeness@example.com'),
 );
 
-const post = (path, body) => server.createClient().post(path, body);
+const postJson = (path, body) => server.createClient().post(path, body);
 const confirmReset = (email, code, password = NEW_PASSWORD) =>
-  post('/auth/reset/confirm', { email, code, password });
+  postJson('/auth/reset/confirm', { email, code, password });
 const createWrongCode = code => (code === '000000' ? '000001' : '000000');
 
 async function requestCode(email: string): Promise<string> {
-  await post('/auth/reset', { email });
+  await postJson('/auth/reset', { email });
   return (await smtp.receiveMessage(email)).resetCode;
 }
 
@@ -30,12 +36,12 @@ describe('password reset', () => {
   it('replaces the password with the code from the mail', async ({ session: { email } }) => {
     expect((await confirmReset(email, await requestCode(email))).status).toBe(204);
 
-    expect((await post('/auth/login', { email, password: NEW_PASSWORD })).status).toBe(200);
-    expect((await post('/auth/login', { email, password: PASSWORD })).status).toBe(401);
+    expect((await postJson('/auth/login', { email, password: NEW_PASSWORD })).status).toBe(200);
+    expect((await postJson('/auth/login', { email, password: PASSWORD })).status).toBe(401);
   });
 
   it('revokes every session', async ({ session: { email, client } }) => {
-    const { token } = (await post('/auth/login', { email, password: PASSWORD })).body;
+    const { token } = (await postJson('/auth/login', { email, password: PASSWORD })).body;
     await confirmReset(email, await requestCode(email));
 
     expectError(await client.get('/account'), 401, 'UNAUTHENTICATED');
@@ -48,7 +54,7 @@ describe('password reset', () => {
     const code = await requestCode(email);
     runDuringNextTask(server, () => confirmReset(email, code));
     expectError(
-      await post('/auth/login', { email, password: PASSWORD }),
+      await postJson('/auth/login', { email, password: PASSWORD }),
       401,
       'INVALID_CREDENTIALS',
     );
@@ -94,10 +100,10 @@ describe('password reset', () => {
 
   it('lifts the login lock', async ({ session: { email } }) => {
     await runInParallel(ATTEMPT_POLICIES.logIn.maxPerAccount, () =>
-      post('/auth/login', { email, password: 'forgotten' }),
+      postJson('/auth/login', { email, password: 'forgotten' }),
     );
     await confirmReset(email, await requestCode(email));
-    expect((await post('/auth/login', { email, password: NEW_PASSWORD })).status).toBe(200);
+    expect((await postJson('/auth/login', { email, password: NEW_PASSWORD })).status).toBe(200);
   });
 
   it('stores the code as a bcrypt hash', async ({ session }) => {
@@ -109,16 +115,19 @@ describe('password reset', () => {
   });
 
   it('answers 202 and sends nothing for an unknown email', async ({ session }) => {
-    expect((await post('/auth/reset', { email: 'nobody@example.com' })).status).toBe(202);
+    expect((await postJson('/auth/reset', { email: 'nobody@example.com' })).status).toBe(202);
     await requestCode(session.email);
     expect(smtp.messages).toEqual([]);
   });
 
   it('logs a failed delivery without the address', async () => {
     await server.registerAccount(REJECTED_RECIPIENT);
-    expect((await post('/auth/reset', { email: REJECTED_RECIPIENT })).status).toBe(202);
+    expect((await postJson('/auth/reset', { email: REJECTED_RECIPIENT })).status).toBe(202);
 
-    await vi.waitFor(() => expect(server.logLines.join()).toContain('"responseCode":550'), 20_000);
+    await vi.waitFor(
+      () => expect(server.logLines.join()).toContain('"responseCode":550'),
+      POLLING_TIMEOUT_MS,
+    );
     expect(server.logLines.join()).not.toContain(REJECTED_RECIPIENT);
   });
 });

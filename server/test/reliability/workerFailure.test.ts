@@ -1,7 +1,7 @@
 import { describe, expect, vi } from 'vitest';
 import { photos } from '../support/photos.js';
 import { startTestServer } from '../support/testServer.js';
-import { runInParallel } from '../support/timing.js';
+import { POLLING_TIMEOUT_MS, runInParallel, waitForOperationCount } from '../support/timing.js';
 
 const { server, it } = await startTestServer({ WORKER_COUNT: '1' });
 
@@ -10,9 +10,8 @@ describe('a killed worker', () => {
     const [processId] = await server.instance.workers.getProcessIds();
     process.kill(processId, 'SIGSTOP');
     const requests = runInParallel(3, () => client.upload('/recognize', { image: photos.subject }));
-    await vi.waitUntil(async () => (await client.get('/stats')).body.operationCount === 3, 20_000);
 
-    process.kill(processId, 'SIGKILL');
+    await waitForOperationCount(client, 3).finally(() => process.kill(processId, 'SIGKILL'));
 
     expect((await requests).map(response => response.status).sort()).toEqual([200, 200, 500]);
   });
@@ -20,7 +19,10 @@ describe('a killed worker', () => {
   it('does not block shutdown when it was idle', async () => {
     const [processId] = await server.instance.workers.getProcessIds();
     process.kill(processId, 'SIGKILL');
-    await vi.waitFor(() => expect(() => process.kill(processId, 0)).toThrow('ESRCH'), 20_000);
+    await vi.waitFor(
+      () => expect(() => process.kill(processId, 0)).toThrow('ESRCH'),
+      POLLING_TIMEOUT_MS,
+    );
 
     await server.restart();
 

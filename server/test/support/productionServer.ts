@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import { onTestFinished } from 'vitest';
 import { ApiClient } from './ApiClient.js';
-import { createTemporaryDirectory, startServerProcess } from './serverProcess.js';
+import { createTemporaryDirectory, spawnServerProcess } from './serverProcess.js';
 
 export const PRODUCTION_COMMAND = [process.execPath, 'src/main.ts'];
 
@@ -17,11 +17,12 @@ export async function startProductionServer(
   dataDirectory: string,
   { command = PRODUCTION_COMMAND, environment = {} } = {},
 ) {
-  const server = await startServerProcess(command, {
+  const { waitUntilListening, stop } = spawnServerProcess(command, {
     DATA_DIRECTORY: dataDirectory,
     WORKER_COUNT: '1',
     ...environment,
   });
-  onTestFinished(async () => void (await server.stop()));
-  return { ...server, client: new ApiClient(server.baseUrl) };
+  onTestFinished(async () => void (await stop()));
+  const server = await waitUntilListening();
+  return { ...server, stop, client: new ApiClient(server.baseUrl) };
 }

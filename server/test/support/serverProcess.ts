@@ -17,8 +17,8 @@ export function createTemporaryDirectory(): string {
   return mkdtempSync(join(tmpdir(), 'likeness-'));
 }
 
-/** Runs `command`, which starts the production entry point, and waits until the server listens. */
-export async function startServerProcess(command: string[], environment: NodeJS.ProcessEnv) {
+/** Runs `command`, which starts the production entry point. */
+export function spawnServerProcess(command: string[], environment: NodeJS.ProcessEnv) {
   const child = spawn(command[0], command.slice(1), {
     cwd: SERVER_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -35,7 +35,7 @@ export async function startServerProcess(command: string[], environment: NodeJS.
   });
   const exitCode = once(child, 'exit').then(() => child.exitCode);
 
-  const { port, workerProcessIds } = await new Promise<ListeningLog>((resolve, reject) => {
+  const listeningLog = new Promise<ListeningLog>((resolve, reject) => {
     createInterface(child.stdout).on('line', line => {
       if (line.includes('"msg":"listening"')) resolve(JSON.parse(line));
     });
@@ -43,9 +43,15 @@ export async function startServerProcess(command: string[], environment: NodeJS.
   });
 
   return {
-    baseUrl: `http://127.0.0.1:${port}`,
-    processId: Number(child.pid),
-    workerProcessIds,
+    async waitUntilListening() {
+      const { port, workerProcessIds } = await listeningLog;
+      return {
+        baseUrl: `http://127.0.0.1:${port}`,
+        processId: Number(child.pid),
+        workerProcessIds,
+      };
+    },
+
     /** Resolves with the exit code. */
     stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);

@@ -1,8 +1,10 @@
 import { onTestFinished, vi } from 'vitest';
+import type { ApiClient } from './ApiClient.js';
 import type { TestServer } from './testServer.js';
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const POLLING_TIMEOUT_MS = MINUTE_MS;
 
 /** Moves `Date` forward until the end of the test. Timers keep running in real time. */
 export function advanceClock(durationMs: number): void {
@@ -12,6 +14,16 @@ export function advanceClock(durationMs: number): void {
 
 export function runInParallel<Result>(count: number, action: (index: number) => Promise<Result>) {
   return Promise.all(Array.from({ length: count }, (_, index) => action(index)));
+}
+
+export async function waitForOperationCount(
+  client: ApiClient,
+  expectedCount: number,
+): Promise<void> {
+  await vi.waitUntil(
+    async () => (await client.get('/stats')).body.operationCount === expectedCount,
+    POLLING_TIMEOUT_MS,
+  );
 }
 
 /** Runs `action` after the next worker task finishes and before its caller receives the result. */
