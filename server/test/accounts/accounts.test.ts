@@ -6,7 +6,7 @@ import { advanceClock, DAY_MS, runInParallel } from '../support/timing.js';
 
 const { server, it } = await startTestServer();
 
-const register = (email, password = PASSWORD) =>
+const registerAccount = (email, password = PASSWORD) =>
   server.createClient().post('/auth/register', { email, password });
 const logIn = (email, password = PASSWORD) =>
   server.createClient().post('/auth/login', { email, password });
@@ -22,23 +22,23 @@ describe('registration', () => {
   });
 
   it('rejects an email that differs only in case and padding', async () => {
-    await register('taken@example.com');
-    expectError(await register(' Taken@Example.COM '), 409, 'EMAIL_TAKEN');
+    await registerAccount('taken@example.com');
+    expectError(await registerAccount(' Taken@Example.COM '), 409, 'EMAIL_TAKEN');
   });
 
   it('creates one account from simultaneous requests', async () => {
-    const responses = await runInParallel(3, () => register('race@example.com'));
+    const responses = await runInParallel(3, () => registerAccount('race@example.com'));
     expect(responses.map(response => response.status).sort()).toEqual([201, 409, 409]);
   });
 
   it.for(["o'neil+desk@mail.example.co.uk", 'zoë@münchen.example'])('accepts %s', async email => {
-    expect((await register(email)).body.account.email).toBe(email);
+    expect((await registerAccount(email)).body.account.email).toBe(email);
   });
 
   it.for(['', 'ana', 'ana@example', 'a,b@example.com', 'a@example.com\r\nBcc: b@example.com'])(
     'rejects the email %j',
     async email => {
-      expectError(await register(email), 400, 'VALIDATION_FAILED');
+      expectError(await registerAccount(email), 400, 'VALIDATION_FAILED');
     },
   );
 
@@ -46,7 +46,7 @@ describe('registration', () => {
     ['under 8 characters', '1234567'],
     ['over 72 bytes', 'é'.repeat(37)],
   ])('rejects a password of %s', async ([, password]) => {
-    expectError(await register('password@example.com', password), 400, 'VALIDATION_FAILED');
+    expectError(await registerAccount('password@example.com', password), 400, 'VALIDATION_FAILED');
   });
 
   it('stores neither the password nor the token', ({ session }) => {
@@ -69,12 +69,18 @@ describe('login', () => {
   });
 
   it('accepts a password whose accents are composed differently', async () => {
-    await register('accents@example.com', 'crème brûlée'.normalize('NFC'));
+    await registerAccount('accents@example.com', 'crème brûlée'.normalize('NFC'));
     expect((await logIn('accents@example.com', 'crème brûlée'.normalize('NFD'))).status).toBe(200);
   });
 
+  it('keeps the leading zeros of a numeric password', async () => {
+    await registerAccount('digits@example.com', '0012345678');
+    expect((await logIn('digits@example.com', '0012345678')).status).toBe(200);
+    expect((await logIn('digits@example.com', '12345678')).status).toBe(401);
+  });
+
   it('rejects a password that only shares the first 72 bytes', async () => {
-    await register('long@example.com', 'a'.repeat(72));
+    await registerAccount('long@example.com', 'a'.repeat(72));
     expectError(await logIn('long@example.com', 'a'.repeat(73)), 401, 'INVALID_CREDENTIALS');
   });
 });
@@ -122,9 +128,13 @@ describe('account', () => {
     expect((await client.get('/account')).status).toBe(200);
   });
 
-  it('ends the session and frees the email on deletion', async ({ session, client }) => {
+  it('ends the session on deletion', async ({ client }) => {
     expect((await client.delete('/account', { password: PASSWORD })).status).toBe(204);
     expectError(await client.get('/account'), 401, 'UNAUTHENTICATED');
-    expect((await register(session.email)).status).toBe(201);
+  });
+
+  it('frees the email on deletion', async ({ session, client }) => {
+    await client.delete('/account', { password: PASSWORD });
+    expect((await registerAccount(session.email)).status).toBe(201);
   });
 });

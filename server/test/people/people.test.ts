@@ -26,11 +26,13 @@ describe('creating and renaming', () => {
     });
   });
 
-  it('keeps markup and quotes as text', async ({ client }) => {
-    const name = `<b>Zoë & 김민준</b> '); --`;
-    await createPeople(client, [name]);
-    expect(await listNames(client, { search: name })).toEqual([name]);
-  });
+  it.for([`<b>Zoë & 김민준</b> '); --`, '007', '1e3', 'true', 'null', '[1]', 'Test, Ana', 'A+B'])(
+    'stores and finds %j as text',
+    async (name, { client }) => {
+      await createPeople(client, [name]);
+      expect(await listNames(client, { search: name })).toEqual([name]);
+    },
+  );
 
   it('rejects a blank name', async ({ client }) => {
     expectError(await client.post('/people', { name: '  ' }), 400, 'VALIDATION_FAILED');

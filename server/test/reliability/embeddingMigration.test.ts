@@ -34,8 +34,11 @@ describe('start-up after the embedding version changes', async () => {
     expect(await recognizeNames(photos.secondSubject)).toEqual(['Ana']);
   });
 
-  it('logs a face that cannot be re-embedded and excludes it from matching', async () => {
+  it('excludes a face that cannot be re-embedded from matching', async () => {
     expect(await recognizeNames(photos.stranger)).toEqual([]);
+  });
+
+  it('logs a face that cannot be re-embedded', () => {
     expect(server.logLines.join()).toContain(`"faceId":"${ben.faces[0].id}"`);
   });
 });

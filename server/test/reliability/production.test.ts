@@ -46,14 +46,24 @@ describe('production entry point', () => {
     });
   });
 
-  it('creates a private, locked database with no account', async () => {
+  it('creates no account', async () => {
     const dataDirectory = createTestDirectory();
     await startProductionServer(dataDirectory);
     const database = new Sqlite(getDatabasePath(dataDirectory), { readonly: true });
     onTestFinished(() => void database.close());
 
     expect(database.prepare('SELECT * FROM accounts').all()).toEqual([]);
-    expect(statSync(database.name).mode & 0o777).toBe(0o600);
+  });
+
+  it('makes the database readable by its user only', async () => {
+    const dataDirectory = createTestDirectory();
+    await startProductionServer(dataDirectory);
+    expect(statSync(getDatabasePath(dataDirectory)).mode & 0o777).toBe(0o600);
+  });
+
+  it('locks the data directory', async () => {
+    const dataDirectory = createTestDirectory();
+    await startProductionServer(dataDirectory);
     expect(() => lockDataDirectory(dataDirectory)).toThrow('Another server is using');
   });
 
