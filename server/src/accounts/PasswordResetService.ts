@@ -38,8 +38,8 @@ export class PasswordResetService {
   ) {}
 
   /** Hashes a code for every email and does not await delivery, to hide which accounts exist. */
-  requestReset(typedEmail: string, ipAddress: string): Promise<void> {
-    const email = normalizeEmail(typedEmail);
+  requestReset(rawEmail: string, ipAddress: string): Promise<void> {
+    const email = normalizeEmail(rawEmail);
     return this.attemptLimiter.runAttempt('requestReset', { email, ipAddress }, async () => {
       const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
       const codeHash = await this.workers.runTask('hashSecret', code);

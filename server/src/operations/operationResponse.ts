@@ -25,7 +25,7 @@ export function toOperationResponse(
   };
 
   if (operation.result) {
-    const { confidence, distance } = getPrimaryFigures(operation.result);
+    const { confidence, distance } = getSummaryMetrics(operation.result);
     return {
       ...commonFields,
       status: 'done',
@@ -52,7 +52,7 @@ function getMatchedPeople(matches: NamedMatch[]): NamedMatch[] {
 }
 
 /** A recognition is summarised by its most confident face, and an analysis by its largest. */
-function getPrimaryFigures({ type, resultJson }: CheckResult): {
+function getSummaryMetrics({ type, resultJson }: CheckResult): {
   confidence: number;
   distance?: number;
 } {

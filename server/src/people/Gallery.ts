@@ -2,7 +2,7 @@ import { calculateDistanceMatrix } from '../vision/distanceMatrix.js';
 import { calculateDistance, EMBEDDING_LENGTH } from '../vision/matching.js';
 
 /** Rows that each allocation reserves for later enrolments. */
-const SPARE_ROW_COUNT = 64;
+const RESERVED_ROW_COUNT = 64;
 
 interface FaceReference {
   faceId: string;
@@ -92,7 +92,7 @@ export class Gallery {
   }
 
   private allocateRows(rowCount: number): void {
-    const matrix = new Float32Array((rowCount + SPARE_ROW_COUNT) * EMBEDDING_LENGTH);
+    const matrix = new Float32Array((rowCount + RESERVED_ROW_COUNT) * EMBEDDING_LENGTH);
     matrix.set(this.matrix);
     this.matrix = matrix;
   }

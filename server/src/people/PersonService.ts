@@ -33,8 +33,8 @@ export class PersonService {
     return { ...toPersonResponse(person), faces: faces.map(toFaceResponse) };
   }
 
-  createPerson({ ownerId, idempotencyKey }: CreationContext, typedName: string): Schemas['Person'] {
-    const name = parseName(typedName);
+  createPerson({ ownerId, idempotencyKey }: CreationContext, rawName: string): Schemas['Person'] {
+    const name = parseName(rawName);
     const existingPerson =
       idempotencyKey && this.personRepository.findPersonByIdempotencyKey(ownerId, idempotencyKey);
     if (existingPerson) {
@@ -45,9 +45,9 @@ export class PersonService {
     return toPersonResponse(this.personRepository.insertPerson(ownerId, name, idempotencyKey));
   }
 
-  renamePerson(ownerId: string, personId: string, typedName: string): Schemas['PersonDetail'] {
+  renamePerson(ownerId: string, personId: string, rawName: string): Schemas['PersonDetail'] {
     requireRecord(this.personRepository.findPerson(ownerId, personId), 'Person');
-    const name = parseName(typedName);
+    const name = parseName(rawName);
     this.assertNameAvailable(ownerId, name, personId);
     this.personRepository.updatePerson(ownerId, personId, name);
     return this.getPerson(ownerId, personId);

@@ -20,8 +20,10 @@ describe('parseName', () => {
   });
 
   it('gives the clean result for any whitespace', () => {
-    checkProperty(words, whitespace, (parts, gap) => {
-      expect(parseName(gap + parts.join(gap) + gap)).toEqual(parseName(parts.join(' ')));
+    checkProperty(words, whitespace, (parts, separator) => {
+      expect(parseName(separator + parts.join(separator) + separator)).toEqual(
+        parseName(parts.join(' ')),
+      );
     });
   });
 
