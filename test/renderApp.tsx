@@ -1,12 +1,15 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import { createFakes, type Fakes } from './createFakes';
+
+/** Local noon, so that no test crosses midnight by accident. */
+const START_TIME = new Date(2027, 5, 15, 12);
 
 const launchedFakes = new WeakSet<Fakes>();
 
 // Importing this module puts the test file on fake timers, which `findBy…` and `user` advance.
 beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'], now: jest.getRealSystemTime() });
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'], now: START_TIME });
 });
 
 export function advanceTime(durationMs: number): Promise<void> {
@@ -34,6 +37,5 @@ export async function renderApp({ fakes = createFakes(), signedIn = true } = {})
 
   render(<App platform={fakes.device.platform} apiBaseUrl={fakes.api.baseUrl} />);
   await advanceTime(0);
-  const user = userEvent.setup({ advanceTimers: advanceTime });
-  return { ...fakes, fakes, user };
+  return { ...fakes, fakes };
 }

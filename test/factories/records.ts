@@ -15,7 +15,7 @@ export function buildAccount(overrides: Partial<Schemas['Account']> = {}): Schem
       minLivenessScore: 70,
       maxClosedEar: 0.2,
       minOpenEar: 0.25,
-      minTurnNoseOffset: 0.17,
+      minTurnNoseOffset: 0.2,
       maxCenterNoseOffset: 0.1,
     },
     ...overrides,

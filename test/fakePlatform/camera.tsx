@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import type { CameraAdapter, CameraFacing, CameraPreviewProps } from '../../src/platform/types';
 import type { FakeFileSystem } from './fileSystem';
 
-export const FRAME_INTERVAL_MS = 50;
+const FRAME_INTERVAL_MS = 50;
 
-export interface FakeCameraState {
+interface FakeCameraState {
   /** With `prompt`, the app has no permission until it asks for it. */
   permission: 'granted' | 'prompt' | 'denied';
   /** When set, the preview reports this error and does not start. */

@@ -2,7 +2,7 @@ import { PermissionDeniedError } from '../../src/platform/PermissionDeniedError'
 import type { GalleryAdapter } from '../../src/platform/types';
 import type { FakeFileSystem } from './fileSystem';
 
-export interface FakeGalleryState {
+interface FakeGalleryState {
   /** The file name of the photo that the user picks; null cancels the picker. */
   selection: string | null;
   canSave: boolean;

@@ -14,8 +14,6 @@ import { createFakeCamera } from './camera';
 import { createFakeFileSystem } from './fileSystem';
 import { createFakeGallery } from './gallery';
 
-export { FRAME_INTERVAL_MS } from './camera';
-
 /** Tests answer it with `fireEvent(picker, 'pick', date)` or `fireEvent(picker, 'cancel')`. */
 function DatePicker(props: DatePickerProps) {
   return <View testID="date-picker" {...props} />;

@@ -1,21 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../renderApp';
-import { fillField, findButton, pressButtons } from '../../screenActions';
-
-async function openSettings() {
-  const app = await renderApp();
-  await pressButtons('Settings');
-  return app;
-}
+import { fillField, findButton, openScreen, pressButtons, user } from '../../screenActions';
 
 test('the match threshold is shown', async () => {
-  await openSettings();
+  await openScreen(['Settings']);
 
   expect(screen.getByText('0.40')).toBeOnTheScreen();
 });
 
 test('the Wink tile stays hidden after an offline restart', async () => {
-  const { user, fakes } = await openSettings();
+  const { fakes } = await openScreen(['Settings']);
   await user.press(screen.getByRole('switch'));
   fakes.device.setOnline(false);
   await renderApp({ fakes });
@@ -25,7 +19,7 @@ test('the Wink tile stays hidden after an offline restart', async () => {
 });
 
 test('the wink switch reverts when the server fails', async () => {
-  const { user, api } = await openSettings();
+  const { api } = await openScreen(['Settings']);
   api.failNext('updateAccount');
   await user.press(screen.getByRole('switch'));
 
@@ -34,7 +28,7 @@ test('the wink switch reverts when the server fails', async () => {
 });
 
 test('a wrong password does not delete the account', async () => {
-  const { api } = await openSettings();
+  const { api } = await openScreen(['Settings']);
   await pressButtons(/^Delete account/);
   await fillField('Password', 'incorrect');
   await pressButtons('Delete');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButtons } from '../../screenActions';
-import { findPrompt, openScreen, setAppState, streamFrames } from './support';
+import { openScreen, pressButtons } from '../../screenActions';
+import { findPrompt, setAppState, streamFrames } from './support';
 
 function openWithDeniedCamera(screenName = 'Wink') {
   return openScreen([screenName], ({ device }) => {

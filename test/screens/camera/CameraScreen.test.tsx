@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../renderApp';
-import { findButton, pressButtons } from '../../screenActions';
-import { findPrompt, openScreen } from './support';
+import { findButton, openScreen, pressButtons } from '../../screenActions';
+import { findPrompt } from './support';
 
 const CAMERA_PATH = ['Analyze', 'Add photo', 'Camera'];
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import type { FakeApi } from '../../fakeApi';
 import { buildTrackedFrame } from '../../factories';
-import { pressButtons } from '../../screenActions';
-import { findPrompt, findResultScreen, openScreen, setAppState, streamFrames } from './support';
+import type { FakeApi } from '../../fakeApi';
+import { openScreen, pressButtons } from '../../screenActions';
+import { findPrompt, findResultScreen, setAppState, streamFrames } from './support';
 
 const TURN_PROMPT = /turn .* (left|right)$/i;
 const OPPOSITE_SIDES = { left: 'right', right: 'left' } as const;

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import type { FakeApi } from '../../fakeApi';
 import { buildTrackedFrame } from '../../factories';
-import { findButton, pressButtons } from '../../screenActions';
-import { findPrompt, findResultScreen, openScreen, streamFrames } from './support';
+import type { FakeApi } from '../../fakeApi';
+import { findButton, openScreen, pressButtons } from '../../screenActions';
+import { findPrompt, findResultScreen, streamFrames } from './support';
 
 const OPEN = buildTrackedFrame();
 const WINK = buildTrackedFrame({ earLeft: 0.1 });

@@ -1,12 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
-import { createFakes, type Fakes } from '../../createFakes';
-import { advanceTime, renderApp } from '../../renderApp';
-import { pressButtons } from '../../screenActions';
+import { advanceTime } from '../../renderApp';
 
 const RENDER_INTERVAL_MS = 250;
-
-type ArrangeFakes = (fakes: Fakes) => void;
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -17,15 +13,6 @@ export function findPrompt(text: string | RegExp) {
 
 export function findResultScreen() {
   return findPrompt('Export PNG');
-}
-
-/** Launches the app and presses `buttonNames` in order, starting on Home. */
-export async function openScreen(buttonNames: string[], arrangeFakes?: ArrangeFakes) {
-  const fakes = createFakes();
-  arrangeFakes?.(fakes);
-  const app = await renderApp({ fakes });
-  await pressButtons(...buttonNames);
-  return app;
 }
 
 /** Advances in steps, because React runs no effect until one `advanceTime` call has ended. */

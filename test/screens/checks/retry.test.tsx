@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, renderApp } from '../../renderApp';
-import { findButton, pressButtons } from '../../screenActions';
+import { advanceTime } from '../../renderApp';
+import { findButton, openScreen, pressButtons } from '../../screenActions';
 
 async function openRecognizeWithPhoto() {
-  const app = await renderApp();
-  await pressButtons('Recognize', 'Add photo', 'Gallery');
+  const app = await openScreen(['Recognize', 'Add photo', 'Gallery']);
   const listKeys = () =>
     app.api.getRequests('recognizeFaces').map(({ idempotencyKey }) => idempotencyKey);
   return { ...app, listKeys };

@@ -6,15 +6,9 @@ import {
   buildRecognizeOperation,
   buildVerifyOperation,
 } from '../../factories';
-import { renderApp } from '../../renderApp';
-import {
-  listRowOutcomes,
-  openFirstRow,
-  openHistory,
-  pressControl,
-  refreshHistory,
-  waitUntilSettled,
-} from '../results/support';
+import { advanceTime, renderApp } from '../../renderApp';
+import { pressButtons, searchByName, waitUntilSettled } from '../../screenActions';
+import { listRowOutcomes, openFirstRow, openHistory, refreshHistory } from '../results/support';
 
 /** A match today, a recognition yesterday and a liveness check 10 days ago. */
 function buildMixedHistory() {
@@ -73,7 +67,7 @@ test('entries are grouped by day, newest first', async () => {
 test('a type chip filters the list', async () => {
   await openHistory(buildMixedHistory());
 
-  await pressControl('Liveness');
+  await pressButtons('Liveness');
 
   expect(listRowOutcomes()).toEqual(['Live']);
 });
@@ -81,8 +75,7 @@ test('a type chip filters the list', async () => {
 test('search finds a matched name', async () => {
   await openHistory(buildMixedHistory());
 
-  fireEvent.changeText(screen.getByLabelText('Search by name'), ' tes');
-  await waitUntilSettled();
+  await searchByName(' tes');
 
   expect(listRowOutcomes()).toEqual(['Ana Test']);
 });
@@ -90,28 +83,27 @@ test('search finds a matched name', async () => {
 test('a date preset filters the list', async () => {
   await openHistory(buildMixedHistory());
 
-  await pressControl('Date range');
-  await pressControl('Last 7 days');
+  await pressButtons('Date range', 'Last 7 days');
 
   expect(listRowOutcomes()).toEqual(['Match', 'Ana Test']);
 });
 
 test('an end date before the start date selects that one day', async () => {
   await openHistory(buildMixedHistory());
-  await pressControl('Date range');
+  await pressButtons('Date range');
 
-  await pressControl(/^To /);
+  await pressButtons(/^To /);
   fireEvent(screen.getByTestId('date-picker'), 'pick', subDays(new Date(), 10));
-  await pressControl('Apply');
+  await pressButtons('Apply');
 
   expect(listRowOutcomes()).toEqual(['Live']);
 });
 
 test('Clear filters restores the list when nothing matches', async () => {
   await openHistory(buildMixedHistory());
-  await pressControl('Wink');
+  await pressButtons('Wink');
 
-  await pressControl('Clear filters');
+  await pressButtons('Clear filters');
 
   expect(listRowOutcomes()).toHaveLength(3);
 });
@@ -132,7 +124,7 @@ test('Retry loads the page that failed', async () => {
   api.failNext('listOperations');
   await scrollToEnd();
 
-  await pressControl('Retry');
+  await pressButtons('Retry');
 
   expect(getLoadedCount()).toBe(60);
 });
@@ -152,8 +144,7 @@ test('deleting an entry keeps the loaded pages', async () => {
   await scrollToEnd();
   await openFirstRow();
 
-  await pressControl('Delete result');
-  await pressControl('Delete');
+  await pressButtons('Delete result', 'Delete');
 
   expect(getLoadedCount()).toBe(59);
 });
@@ -161,16 +152,17 @@ test('deleting an entry keeps the loaded pages', async () => {
 test('the report holds the entries that the list has not loaded', async () => {
   const { device } = await openHistory(buildVerifications(501));
 
-  await pressControl('Export PDF');
+  await pressButtons('Export PDF');
 
   expect(device.pdfRequests[0].html.match(/>Match</g)).toHaveLength(501);
 });
 
 test('the export shows how many entries it has loaded', async () => {
   const { api } = await openHistory(buildVerifications(501));
-  api.setDelay('listOperations', 200);
+  api.setDelay('listOperations', 1000);
 
-  await pressControl('Export PDF');
+  await pressButtons('Export PDF');
+  await advanceTime(1000);
 
   expect(screen.getByText('Loaded 500 of 501 entries')).toBeOnTheScreen();
 });
@@ -178,7 +170,7 @@ test('the export shows how many entries it has loaded', async () => {
 test('more than 5,000 entries ask for a narrower range', async () => {
   const { device } = await openHistory(buildVerifications(5001));
 
-  await pressControl('Export PDF');
+  await pressButtons('Export PDF');
 
   expect(screen.getByText(/Choose a narrower date range/)).toBeOnTheScreen();
   expect(device.pdfRequests).toEqual([]);

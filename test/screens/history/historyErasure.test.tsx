@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { createFakes, type Fakes } from '../../createFakes';
 import { buildAnalyzeOperation, buildFailedOperation, buildVerifyOperation } from '../../factories';
+import { pressButtons, waitUntilSettled } from '../../screenActions';
 import {
   buildEnrolledMatch,
   listRowOutcomes,
   openFirstRow,
   openHistory,
   openResult,
-  pressControl,
   refreshHistory,
   renamePerson,
-  waitUntilSettled,
 } from '../results/support';
 
 const OPERATION_DATA = /operation-\d|image-\d/;
@@ -20,15 +19,10 @@ function readDeviceData({ device }: Fakes): string {
   return JSON.stringify([...device.storage, ...device.storedFiles]);
 }
 
-async function signOut() {
-  await pressControl('Settings');
-  await pressControl('Sign out');
-}
-
 async function openMatchedPerson() {
   const fakes = createFakes();
   await openResult(buildEnrolledMatch(fakes), fakes);
-  await pressControl(/^Ana Test, 75%/);
+  await pressButtons(/^Ana Test, 75%/);
   expect(readDeviceData(fakes)).toContain('Ana Test');
   return fakes;
 }
@@ -37,8 +31,7 @@ test('deleting a result erases it on the server and the phone', async () => {
   const { fakes, account } = await openResult(buildAnalyzeOperation());
   expect(readDeviceData(fakes)).toMatch(OPERATION_DATA);
 
-  await pressControl('Delete result');
-  await pressControl('Delete');
+  await pressButtons('Delete result', 'Delete');
 
   expect(account.operations).toEqual([]);
   expect(readDeviceData(fakes)).not.toMatch(OPERATION_DATA);
@@ -47,8 +40,7 @@ test('deleting a result erases it on the server and the phone', async () => {
 test('cancelling the confirmation deletes nothing', async () => {
   const { account } = await openResult(buildVerifyOperation());
 
-  await pressControl('Delete result');
-  await pressControl('Cancel');
+  await pressButtons('Delete result', 'Cancel');
 
   expect(account.operations).toHaveLength(1);
 });
@@ -97,9 +89,9 @@ test('a rename reaches the open result and the list', async () => {
 
   await renamePerson('Bea Sample');
 
-  await pressControl('Back');
+  await pressButtons('Back');
   expect(screen.getByLabelText(/^Bea Sample, 75%/)).toBeOnTheScreen();
-  await pressControl('Back');
+  await pressButtons('Back');
   expect(listRowOutcomes()).toEqual(['Bea Sample']);
 });
 
@@ -107,8 +99,7 @@ test('deleting a person erases their name and photos before the history has relo
   const fakes = await openMatchedPerson();
   fakes.api.setDelay('listOperations', 10_000);
 
-  await pressControl('Delete Person');
-  await pressControl('Delete');
+  await pressButtons('Delete Person', 'Delete');
 
   expect(readDeviceData(fakes)).not.toMatch(/Ana Test|\.jpg/);
 });
@@ -116,7 +107,7 @@ test('deleting a person erases their name and photos before the history has relo
 test('signing out erases the history', async () => {
   const { fakes } = await openHistory([buildAnalyzeOperation()]);
 
-  await signOut();
+  await pressButtons('Settings', 'Sign out');
 
   expect(readDeviceData(fakes)).not.toMatch(OPERATION_DATA);
 });
@@ -127,7 +118,7 @@ test.each(['listOperations', 'getOperation', 'getImage'] as const)(
     const fakes = createFakes();
     const releaseResponse = fakes.api.deferNext(routeName);
     await openHistory([buildAnalyzeOperation()], fakes);
-    await signOut();
+    await pressButtons('Settings', 'Sign out');
 
     releaseResponse();
     await waitUntilSettled();

@@ -5,20 +5,14 @@ import {
   buildLivenessOperation,
   buildVerifyOperation,
 } from '../../factories';
-import {
-  listRowOutcomes,
-  openFirstRow,
-  openHistory,
-  pressControl,
-  restartOffline,
-  waitUntilSettled,
-} from '../results/support';
+import { pressButtons, waitUntilSettled } from '../../screenActions';
+import { listRowOutcomes, openFirstRow, openHistory, restartOffline } from '../results/support';
 
 test('filters work on the cached entries after an offline restart', async () => {
   const { fakes } = await openHistory([buildVerifyOperation(), buildLivenessOperation()]);
   await restartOffline(fakes);
 
-  await pressControl('Verify');
+  await pressButtons('Verify');
 
   expect(listRowOutcomes()).toEqual(['Match']);
 });
@@ -27,7 +21,7 @@ test('an offline history report says that it is partial', async () => {
   const { fakes, device } = await openHistory([buildVerifyOperation()]);
   await restartOffline(fakes);
 
-  await pressControl('Export PDF');
+  await pressButtons('Export PDF');
 
   expect(device.pdfRequests[0].html).toContain('Partial report');
 });
@@ -37,8 +31,7 @@ test('a recent analysis that was never opened exports its photo and mesh offline
   await restartOffline(fakes);
   await openFirstRow();
 
-  await pressControl('Mesh');
-  await pressControl('Export PDF');
+  await pressButtons('Mesh', 'Export PDF');
 
   expect(device.pdfRequests[0].html).toMatch(/<img[^]*fill="rgb/);
 });
@@ -50,10 +43,10 @@ test('a result older than the newest 50 exports its figures without the photo', 
   ];
   const { fakes, device } = await openHistory(operations);
   await restartOffline(fakes);
-  await pressControl('Liveness');
+  await pressButtons('Liveness');
   await openFirstRow();
 
-  await pressControl('Export PDF');
+  await pressButtons('Export PDF');
 
   expect(screen.getByText('Photo not available offline')).toBeOnTheScreen();
   expect(device.pdfRequests[0].html).toMatch(/Photo not available offline[^]*88 \/ 100/);

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { createFakes } from '../../createFakes';
 import { buildDetectedFace, buildDetection } from '../../factories';
 import { renderApp } from '../../renderApp';
-import { findButton, pressButtons } from '../../screenActions';
+import { findButton, pressButtons, user } from '../../screenActions';
 
 async function openAddFace(detectedFaces = [buildDetectedFace()]) {
   const fakes = createFakes();
   const person = fakes.account.addPerson({ name: 'Ana Test' });
   fakes.api.setResults('detectFaces', buildDetection(detectedFaces));
-  const { user } = await renderApp({ fakes });
+  await renderApp({ fakes });
   await pressButtons('Ana Test', 'Add Face');
 
   async function choosePhotoWithConsent() {

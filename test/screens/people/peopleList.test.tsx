@@ -1,15 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { createFakes } from '../../createFakes';
-import { advanceTime, renderApp } from '../../renderApp';
-import { fillField, findButton, pressButtons } from '../../screenActions';
+import { renderApp } from '../../renderApp';
+import { fillField, findButton, openScreen, pressButtons, searchByName } from '../../screenActions';
 
-async function openPeople(...names: string[]) {
-  const fakes = createFakes();
-  names.forEach(name => fakes.account.addPerson({ name }));
-  const app = await renderApp({ fakes });
-  await pressButtons('People');
-  return app;
+function openPeople(...names: string[]) {
+  return openScreen(['People'], ({ account }) =>
+    names.forEach(name => account.addPerson({ name })),
+  );
 }
 
 async function submitName(name: string) {
@@ -18,15 +15,9 @@ async function submitName(name: string) {
   await pressButtons('Continue');
 }
 
-async function searchPeople(text: string) {
-  await fillField('Search by name', text);
-  await advanceTime(500);
-  await advanceTime(100);
-}
-
 test('search keeps the names with that prefix', async () => {
   await openPeople('Ana Test', 'Dana Test');
-  await searchPeople(' aN');
+  await searchByName(' aN');
 
   expect(screen.getAllByRole('button', { name: /Test/ })).toHaveLength(1);
   expect(screen.getByText('Ana Test')).toBeOnTheScreen();
@@ -34,7 +25,7 @@ test('search keeps the names with that prefix', async () => {
 
 test('a search with no results says so', async () => {
   await openPeople('Ana Test');
-  await searchPeople('Z');
+  await searchByName('Z');
 
   expect(await screen.findByText('No one found')).toBeOnTheScreen();
 });

@@ -1,19 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { createFakes } from '../../createFakes';
 import { buildRecognizedFace, buildRecognizeOperation, buildUnknownFace } from '../../factories';
-import { renderApp } from '../../renderApp';
-import { openResult, pressControl, renamePerson } from './support';
+import { openScreen, pressButtons } from '../../screenActions';
+import { openResult, renamePerson } from './support';
 
-async function recognizePhoto(face = buildRecognizedFace()) {
-  const fakes = createFakes();
-  fakes.account.addPerson({ id: 'ana', faceCount: 1 });
-  fakes.api.setResults('recognizeFaces', { faces: [face] });
-  const app = await renderApp({ fakes });
-  for (const label of ['Recognize', 'Add photo', 'Gallery', 'Identify']) {
-    await pressControl(label);
-  }
-  return app;
+function recognizePhoto(face = buildRecognizedFace()) {
+  return openScreen(['Recognize', 'Add photo', 'Gallery', 'Identify'], ({ account, api }) => {
+    account.addPerson({ id: 'ana', faceCount: 1 });
+    api.setResults('recognizeFaces', { faces: [face] });
+  });
 }
 
 test('a new result opens without a request for the operation', async () => {
@@ -49,19 +44,19 @@ test('a result opened from History gives no verdict haptic', async () => {
 test('Recognize another opens the camera above an empty Recognize screen', async () => {
   await recognizePhoto();
 
-  await pressControl('Recognize another');
+  await pressButtons('Recognize another');
   expect(screen.getByTestId('camera-preview')).toBeOnTheScreen();
-  await pressControl('Close');
+  await pressButtons('Close');
 
   expect(screen.getByLabelText('Identify')).toBeDisabled();
 });
 
 test('a new result follows a rename of its match', async () => {
   await recognizePhoto(buildRecognizedFace({ personId: 'ana' }));
-  await pressControl(/^Ana Test, 75%/);
+  await pressButtons(/^Ana Test, 75%/);
 
   await renamePerson('Bea Sample');
-  await pressControl('Back');
+  await pressButtons('Back');
 
   expect(screen.getByLabelText(/^Bea Sample, 75%/)).toBeOnTheScreen();
 });

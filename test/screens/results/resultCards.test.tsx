@@ -13,7 +13,8 @@ import {
   buildWinkOperation,
 } from '../../factories';
 import { advanceTime } from '../../renderApp';
-import { buildEnrolledMatch, openFirstRow, openHistory, openResult, pressControl } from './support';
+import { pressButtons } from '../../screenActions';
+import { buildEnrolledMatch, openFirstRow, openHistory, openResult } from './support';
 
 test('a near miss shows figures on the No match side of the threshold', async () => {
   await openResult(buildVerifyOperation({ distance: 0.4004 }));
@@ -41,7 +42,7 @@ test('a match opens the enrolled person', async () => {
   const fakes = createFakes();
   await openResult(buildEnrolledMatch(fakes), fakes);
 
-  await pressControl('Ana Test, 75% confidence, Distance 0.20');
+  await pressButtons('Ana Test, 75% confidence, Distance 0.20');
 
   expect(screen.getByLabelText('Delete Person')).toBeOnTheScreen();
 });
@@ -64,7 +65,7 @@ test('the face strip chooses whose estimates are shown', async () => {
   const faces = [buildAnalyzedFace({ age: 31 }), buildAnalyzedFace({ age: 58 })];
   await openResult(buildAnalyzeOperation({ faces }));
 
-  await pressControl('Face 2');
+  await pressButtons('Face 2');
 
   expect(screen.getByLabelText(/^Age/)).toHaveAccessibleName('Age 58, 64% confidence');
 });

@@ -5,7 +5,9 @@ import {
   buildFailedOperation,
   buildVerifyOperation,
 } from '../../factories';
-import { openResult, pressControl, waitUntilSettled } from './support';
+import { advanceTime } from '../../renderApp';
+import { pressButtons, waitUntilSettled } from '../../screenActions';
+import { openResult } from './support';
 
 /** The export card lies behind the screen, hidden from screen readers. */
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
@@ -15,7 +17,7 @@ function getExportCard() {
 }
 
 async function startPngExport() {
-  await pressControl('Export PNG');
+  await pressButtons('Export PNG');
   fireEvent(getExportCard(), 'layout');
   await waitUntilSettled();
 }
@@ -75,7 +77,7 @@ test('a denied photo permission fails the PNG export with a message', async () =
 test('a PDF is shared and then deleted', async () => {
   const { device } = await openResult(buildFailedOperation());
 
-  await pressControl('Export PDF');
+  await pressButtons('Export PDF');
 
   expect(device.sharedFiles).toMatchObject([
     { fileName: expect.stringMatching(/^likeness-verify-[\d-]+\.pdf$/) },
@@ -85,10 +87,10 @@ test('a PDF is shared and then deleted', async () => {
 
 test('the PDF draws the overlay that the card shows', async () => {
   const { device } = await openResult(buildAnalyzeOperation());
-  await pressControl('Wireframe');
+  await pressButtons('Wireframe');
   const [path] = screen.getByTestId('face-overlay').findAll(node => Boolean(node.props.d));
 
-  await pressControl('Export PDF');
+  await pressButtons('Export PDF');
 
   expect(path.props.d.split('M').length).toBeGreaterThan(1000);
   expect(device.pdfRequests[0].html).toContain(path.props.d);
@@ -98,7 +100,8 @@ test('a double tap starts one export', async () => {
   const { device } = await openResult(buildVerifyOperation());
 
   fireEvent.press(screen.getByLabelText('Export PDF'));
-  await pressControl('Export PDF');
+  fireEvent.press(screen.getByLabelText('Export PDF'));
+  await waitUntilSettled();
 
   expect(device.pdfRequests).toHaveLength(1);
 });
@@ -107,18 +110,21 @@ test('a failed export can be tried again', async () => {
   const { device } = await openResult(buildVerifyOperation());
   jest.spyOn(device.platform.pdf, 'createPdf').mockRejectedValueOnce(new Error('ENOSPC'));
 
-  await pressControl('Export PDF');
+  await pressButtons('Export PDF');
   expect(screen.getByText('Export failed')).toBeOnTheScreen();
-  await pressControl('Export PDF');
+  await pressButtons('Export PDF');
 
   expect(device.sharedFiles).toHaveLength(1);
 });
 
 test('leaving the result during an export opens no share sheet', async () => {
   const { device } = await openResult(buildVerifyOperation());
+  jest
+    .spyOn(device.platform.files, 'readBase64')
+    .mockImplementation(() => new Promise(resolve => setTimeout(resolve, 1000, '')));
 
-  fireEvent.press(screen.getByLabelText('Export PDF'));
-  await pressControl('Back');
+  await pressButtons('Export PDF', 'Back');
+  await advanceTime(2000);
 
   expect(device.sharedFiles).toEqual([]);
 });

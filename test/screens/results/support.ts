@@ -2,23 +2,10 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import type { Operation } from '../../../src/types/api';
 import { createFakes, type Fakes } from '../../createFakes';
 import { buildRecognizedFace, buildRecognizeOperation } from '../../factories';
-import { advanceTime, renderApp } from '../../renderApp';
+import { renderApp } from '../../renderApp';
+import { fillField, pressButtons, waitUntilSettled } from '../../screenActions';
 
-const SETTLE_DURATION_MS = 100;
-
-/** Lets requests finish, then the effects and the requests that their responses start. */
-export async function waitUntilSettled(): Promise<void> {
-  await advanceTime(SETTLE_DURATION_MS);
-  await advanceTime(SETTLE_DURATION_MS);
-  await advanceTime(SETTLE_DURATION_MS);
-}
-
-export async function pressControl(label: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByLabelText(label));
-  await waitUntilSettled();
-}
-
-export function listRows() {
+function listRows() {
   return within(screen.getByTestId('history-list')).queryAllByLabelText(/ · \d\d:\d\d$/);
 }
 
@@ -38,16 +25,16 @@ export async function refreshHistory(): Promise<void> {
 }
 
 export async function renamePerson(name: string) {
-  await pressControl('Rename');
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
-  await pressControl('Save');
+  await pressButtons('Rename');
+  await fillField('Name', name);
+  await pressButtons('Save');
 }
 
 /** Launches the app, or restarts it when `fakes` was used before. */
 export async function openHistory(operations: Operation[] = [], fakes = createFakes()) {
   fakes.account.operations.push(...operations);
   const app = await renderApp({ fakes });
-  await pressControl('History');
+  await pressButtons('History');
   return app;
 }
 
