@@ -14,7 +14,12 @@ export function ResendCodeButton({ email }: { email: string }) {
     if (!isCoolingDown) {
       return undefined;
     }
-    const timer = setInterval(() => setRemainingSeconds(seconds => seconds - 1), 1000);
+    // Timers stop while the user is in their mail app, so each tick reads the clock.
+    const endsAt = Date.now() + COOLDOWN_SECONDS * 1000;
+    const timer = setInterval(
+      () => setRemainingSeconds(Math.round((endsAt - Date.now()) / 1000)),
+      1000,
+    );
     return () => clearInterval(timer);
   }, [isCoolingDown]);
 

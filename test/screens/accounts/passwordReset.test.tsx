@@ -37,3 +37,12 @@ test('a new code can be requested only after the cooldown', async () => {
 
   expect(api.getRequests('requestPasswordReset')).toHaveLength(2);
 });
+
+test('the cooldown counts the time for which the app was suspended', async () => {
+  await requestResetCode();
+
+  jest.setSystemTime(Date.now() + 30_000);
+  await advanceTime(1000);
+
+  expect(await findButton('Send a new code')).toBeEnabled();
+});
