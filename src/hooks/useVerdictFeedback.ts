@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { usePlatform } from '../platform/PlatformContext';
 import { formatSpokenOutcome } from '../services/results/describeOperation';
 import type { ResultDescription } from '../services/results/types';
 import type { Operation } from '../types/api';
-import { useAnnouncement } from './useAnnouncement';
 
 /** Gives one haptic and one screen-reader announcement when a new result appears. */
 export function useVerdictFeedback(
@@ -15,10 +15,11 @@ export function useVerdictFeedback(
   const [announcement] = useState(formatSpokenOutcome(operation, description));
   const hapticType = description.isPositive ? 'success' : 'warning';
 
-  useAnnouncement(isNew ? announcement : undefined);
   useEffect(() => {
     if (isNew) {
       haptics.triggerHaptic(hapticType);
+      // At the default priority, VoiceOver interrupts the announcement to read the new screen.
+      AccessibilityInfo.announceForAccessibilityWithOptions(announcement, { priority: 'high' });
     }
-  }, [haptics, hapticType, isNew]);
+  }, [haptics, hapticType, announcement, isNew]);
 }

@@ -21,8 +21,9 @@ test('a new result opens without a request for the operation', async () => {
 test('a new verdict is announced with its confidence', async () => {
   await recognizePhoto();
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
     'Ana Test, 75% confidence',
+    { priority: 'high' },
   );
 });
 
