@@ -36,7 +36,7 @@ export function PersonProfile({ person }: { person: Person }) {
           variant="secondary"
           icon="arrow-left-right"
           label="Verify this person"
-          onPress={() => navigation.push('Verify', { person: { id, name, thumbnailImageId } })}
+          onPress={() => navigation.navigate('Verify', { person: { id, name, thumbnailImageId } })}
           style={styles.shortcut}
         />
       )}

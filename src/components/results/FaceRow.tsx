@@ -54,7 +54,7 @@ export function FaceRow({
       ) : (
         <PressableSurface
           label={label}
-          onPress={() => navigation.push('PersonDetail', { personId })}
+          onPress={() => navigation.navigate('PersonDetail', { personId })}
           style={styles.row}
         >
           {content}

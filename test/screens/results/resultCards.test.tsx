@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakes } from '../../createFakes';
 import {
   buildAnalyzedFace,
@@ -13,7 +13,7 @@ import {
   buildWinkOperation,
 } from '../../factories';
 import { advanceTime } from '../../renderApp';
-import { pressButtons } from '../../screenActions';
+import { findButton, pressButtons } from '../../screenActions';
 import { buildEnrolledMatch, openFirstRow, openHistory, openResult } from './support';
 
 test('a near miss shows figures on the No match side of the threshold', async () => {
@@ -45,6 +45,18 @@ test('a match opens the enrolled person', async () => {
   await pressButtons('Ana Test, 75% confidence, Distance 0.20');
 
   expect(screen.getByLabelText('Delete Person')).toBeOnTheScreen();
+});
+
+test('a double tap on a match opens the person once', async () => {
+  const fakes = createFakes();
+  await openResult(buildEnrolledMatch(fakes), fakes);
+  const row = await findButton(/^Ana Test, 75%/);
+
+  fireEvent.press(row);
+  fireEvent.press(row);
+  await pressButtons('Back');
+
+  expect(screen.getByRole('heading', { name: 'Result' })).toBeOnTheScreen();
 });
 
 test('a second person within the threshold is shown with their confidence', async () => {
