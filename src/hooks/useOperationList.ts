@@ -6,6 +6,7 @@ import {
   operationsApi,
   useListOperationsInfiniteQuery,
 } from '../store/api/operationsApi';
+import { loadNextPage } from '../store/api/paging';
 import { selectOfflineOperations } from '../store/historySelectors';
 import { useStoreDispatch, useStoreSelector } from '../store/hooks';
 import { useIsOnline } from './useIsOnline';
@@ -39,12 +40,6 @@ export function useOperationList(filter: OperationFilter) {
     return query.refetch();
   }
 
-  function loadNextPage() {
-    if (isOnline && query.hasNextPage && !query.isFetching && !query.isError) {
-      void query.fetchNextPage();
-    }
-  }
-
   return {
     operations,
     isServerUnavailable,
@@ -52,7 +47,7 @@ export function useOperationList(filter: OperationFilter) {
     refreshError: query.isFetchNextPageError ? undefined : error,
     nextPageError: query.isFetchNextPageError ? error : undefined,
     refreshList,
-    loadNextPage,
+    loadNextPage: isOnline ? () => loadNextPage(query) : undefined,
     retryNextPage: query.fetchNextPage,
   };
 }

@@ -1,15 +1,15 @@
 import { isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import { spacing } from '../../config/theme';
 import type { OperationList } from '../../hooks/useOperationList';
-import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { useToday } from '../../hooks/useToday';
 import { HISTORY_PAGE_SIZE } from '../../store/api/operationsApi';
 import type { Operation } from '../../types/api';
 import { formatRelativeDay } from '../../utils/formatDates';
 import { AppText } from '../AppText';
+import { PagedList } from '../PagedList';
 import { PagingFooter } from '../PagingFooter';
 import { RetryNotice } from '../RetryNotice';
 import { OperationRow } from './OperationRow';
@@ -23,7 +23,6 @@ export function HistoryList({
 }) {
   const { operations, refreshError } = list;
   const today = useToday();
-  const refreshControl = useRefreshControl(list.refreshList);
   const { contentPaddingBottom } = useTabBarLayout();
 
   function renderEntry({ item: operation, index }: ListRenderItemInfo<Operation>) {
@@ -42,7 +41,7 @@ export function HistoryList({
   }
 
   return (
-    <FlatList
+    <PagedList
       testID="history-list"
       data={operations}
       renderItem={renderEntry}
@@ -58,10 +57,7 @@ export function HistoryList({
         />
       }
       onEndReached={list.loadNextPage}
-      refreshControl={refreshControl}
-      windowSize={7}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      onRefresh={list.refreshList}
       contentContainerStyle={[styles.content, { paddingBottom: contentPaddingBottom }]}
     />
   );

@@ -1,11 +1,12 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { loadNextPage } from '../../store/api/paging';
 import { useListPeopleInfiniteQuery } from '../../store/api/peopleApi';
 import type { Person } from '../../types/api';
 import { EmptyState } from '../EmptyState';
+import { PagedList } from '../PagedList';
 import { PagingFooter } from '../PagingFooter';
 import { RequestErrorState } from '../RequestErrorState';
 import { SearchField } from '../SearchField';
@@ -34,18 +35,11 @@ export function PeopleList({
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const query = useListPeopleInfiniteQuery({ search });
-  const refreshControl = useRefreshControl(query.refetch);
   // The previous search's rows stay while the next one loads, but not when it fails.
   const pages = (query.isError ? query.currentData : query.data)?.pages;
   const people = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
   const hasNoPeople =
     searchText === '' && search === '' && query.currentData?.pages[0]?.items.length === 0;
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      void query.fetchNextPage();
-    }
-  }
 
   function renderEmptyList() {
     if (hasNoPeople) {
@@ -79,7 +73,7 @@ export function PeopleList({
       {!hasNoPeople && (
         <SearchField value={searchText} onChangeText={setSearchText} style={{ marginHorizontal }} />
       )}
-      <FlatList
+      <PagedList
         data={people}
         renderItem={({ item }) => (
           <PersonRow
@@ -98,11 +92,8 @@ export function PeopleList({
             />
           ) : null
         }
-        onEndReached={loadNextPage}
-        refreshControl={refreshControl}
-        windowSize={7}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        onEndReached={() => loadNextPage(query)}
+        onRefresh={query.refetch}
         contentContainerStyle={[
           styles.content,
           { paddingHorizontal: marginHorizontal },

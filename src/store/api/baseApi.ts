@@ -33,12 +33,6 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   }
 };
 
-/** Paging options for every list route. */
-export const cursorPaging = {
-  initialPageParam: null,
-  getNextPageParam: (lastPage: { nextCursor: string | null }) => lastPage.nextCursor,
-};
-
 /** Each resource adds its endpoints with `injectEndpoints`. */
 export const baseApi = createApi({
   baseQuery: sendRequest,

@@ -3,7 +3,8 @@ import { MAX_OFFLINE_OPERATION_COUNT } from '../../services/history/offlineHisto
 import type { OperationFilter } from '../../services/history/operationFilter';
 import type { Services } from '../../services/ServicesContext';
 import type { Operation, Schemas } from '../../types/api';
-import { baseApi, cursorPaging } from './baseApi';
+import { baseApi } from './baseApi';
+import { cursorPaging } from './paging';
 
 export const HISTORY_PAGE_SIZE = 50;
 export const RECENT_OPERATION_COUNT = 3;

@@ -1,9 +1,12 @@
-import { addDays, startOfToday } from 'date-fns';
+import { toInterval } from '../../services/history/dateRanges';
 import type { Person, PersonDetail, Schemas } from '../../types/api';
-import { baseApi, cursorPaging } from './baseApi';
+import { baseApi } from './baseApi';
+import { cursorPaging } from './paging';
 
 const PEOPLE_PAGE_SIZE = 50;
 const NEWEST_PEOPLE_COUNT = 6;
+
+export const DELETED_PERSON_TAGS = ['People', 'Stats', 'Operations', 'Operation'] as const;
 
 interface AddFaceRequest {
   personId: string;
@@ -17,11 +20,8 @@ export const peopleApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getTodayStats: build.query<Schemas['Stats'], void>({
       query: () => {
-        const from = startOfToday();
-        return {
-          url: '/stats',
-          params: { from: from.toISOString(), to: addDays(from, 1).toISOString() },
-        };
+        const today = new Date();
+        return { url: '/stats', params: toInterval({ firstDay: today, lastDay: today }) };
       },
       providesTags: ['Stats'],
     }),
@@ -66,7 +66,7 @@ export const peopleApi = baseApi.injectEndpoints({
     }),
     deletePerson: build.mutation<unknown, string>({
       query: personId => ({ method: 'DELETE', url: `/people/${personId}` }),
-      invalidatesTags: ['People', 'Stats', 'Operations', 'Operation'],
+      invalidatesTags: DELETED_PERSON_TAGS,
     }),
     detectFaces: build.query<Schemas['Detection'], string>({
       query: image => ({ method: 'POST', url: '/detect', multipart: { imageUris: { image } } }),

@@ -3,7 +3,11 @@ import { hasMeshes } from '../../services/history/operationContents';
 import type { Operation } from '../../types/api';
 import { checksApi } from '../api/checksApi';
 import { operationsApi } from '../api/operationsApi';
-import { selectAccountId, selectCachedOperation } from '../historySelectors';
+import {
+  selectAccountId,
+  selectCachedOperation,
+  selectListedOperations,
+} from '../historySelectors';
 import { firstPageReceived, operationReceived } from '../slices/historySlice';
 import type { StartListening, StoreThunk } from '../types';
 
@@ -21,6 +25,18 @@ function cacheOperation(accountId: string, operation: Operation): StoreThunk<Pro
       if (!selectCachedOperation(getState(), operation.id)) {
         await analysisFiles.deleteAnalysis(operation.id);
       }
+    }
+  };
+}
+
+/** Reloads History when it lists `operation` with an earlier status, such as pending. */
+function refetchOutdatedLists(operation: Operation): StoreThunk {
+  return (dispatch, getState) => {
+    const isOutdated = selectListedOperations(getState()).some(
+      ({ id, status }) => id === operation.id && status !== operation.status,
+    );
+    if (isOutdated) {
+      dispatch(operationsApi.util.invalidateTags(['Operations']));
     }
   };
 }
@@ -58,6 +74,7 @@ export function addHistoryCacheListeners(startListening: StartListening): void {
     effect: async ({ meta }, { dispatch, getState }) => {
       const { data: operation } = getOperation.select(meta.arg.originalArgs)(getState());
       if (operation) {
+        dispatch(refetchOutdatedLists(operation));
         await dispatch(cacheOperation(meta.arg.originalArgs.accountId, operation));
       }
     },

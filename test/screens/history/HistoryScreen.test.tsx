@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
+import { ScrollView } from 'react-native';
 import { createFakes } from '../../createFakes';
 import {
+  buildFailedOperation,
   buildLivenessOperation,
   buildRecognizeOperation,
   buildVerifyOperation,
@@ -147,6 +149,26 @@ test('deleting an entry keeps the loaded pages', async () => {
   await pressButtons('Delete result', 'Delete');
 
   expect(getLoadedCount()).toBe(59);
+});
+
+test('a pending entry shows its outcome once its Result has loaded it', async () => {
+  const pendingOperation = buildFailedOperation({ status: 'pending', errorCode: undefined });
+  const { account } = await openHistory([pendingOperation]);
+  account.addOperation(buildVerifyOperation({}, { id: pendingOperation.id }));
+
+  await openFirstRow();
+  await pressButtons('Back');
+
+  expect(listRowOutcomes()).toEqual(['Match']);
+});
+
+test('pressing the selected tab scrolls the list to the top', async () => {
+  await openHistory(buildVerifications(20));
+  const scrollMock = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+  await pressButtons('History');
+
+  expect(scrollMock).toHaveBeenCalledWith({ y: 0, animated: true });
 });
 
 test('the report holds the entries that the list has not loaded', async () => {
