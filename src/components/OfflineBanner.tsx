@@ -5,6 +5,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { InverseContext } from './InverseContext';
 
+export const OFFLINE_MESSAGE = 'No connection';
+
 export function OfflineBanner() {
   const isOnline = useIsOnline();
   if (isOnline) {
@@ -14,7 +16,7 @@ export function OfflineBanner() {
     <InverseContext value>
       <View accessible role="alert" style={styles.banner}>
         <Icon name="wifi-off" size={18} />
-        <AppText variant="label">No connection</AppText>
+        <AppText variant="label">{OFFLINE_MESSAGE}</AppText>
       </View>
     </InverseContext>
   );

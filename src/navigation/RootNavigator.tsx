@@ -1,7 +1,10 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { OFFLINE_MESSAGE } from '../components/OfflineBanner';
 import { colors } from '../config/theme';
 import { AccountContext } from '../hooks/useAccount';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useDeviceListeners } from '../hooks/useDeviceListeners';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { useStoreSelector } from '../store/hooks';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
@@ -13,7 +16,10 @@ const navigationTheme: Theme = {
 
 export function RootNavigator() {
   const account = useStoreSelector(state => state.session.current?.account);
+  const isOnline = useIsOnline();
   useDeviceListeners();
+  // Every mounted screen has its own banner, so the announcement is made here, once.
+  useAnnouncement(isOnline ? undefined : OFFLINE_MESSAGE);
 
   return (
     <NavigationContainer theme={navigationTheme}>

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { addDays, startOfToday, subMilliseconds } from 'date-fns';
+import { addDays, startOfToday, startOfTomorrow, subMilliseconds } from 'date-fns';
+import { AccessibilityInfo } from 'react-native';
 import { createFakes } from '../../createFakes';
 import { buildVerifyOperation } from '../../factories';
-import { renderApp } from '../../renderApp';
-import { findButton, pressButtons } from '../../screenActions';
+import { advanceTime, renderApp } from '../../renderApp';
+import { findButton, openScreen, pressButtons } from '../../screenActions';
 
 test('today’s count starts at local midnight', async () => {
   const fakes = createFakes();
@@ -13,6 +14,16 @@ test('today’s count starts at local midnight', async () => {
   await renderApp({ fakes });
 
   expect(await screen.findByLabelText('Today: 1')).toBeOnTheScreen();
+});
+
+test('today’s count restarts at midnight while the app stays open', async () => {
+  await openScreen([], ({ account }) => account.addOperation(buildVerifyOperation()));
+  await screen.findByLabelText('Today: 1');
+
+  jest.setSystemTime(startOfTomorrow());
+  await advanceTime(60_000);
+
+  expect(await screen.findByLabelText('Today: 0')).toBeOnTheScreen();
 });
 
 test('the counts survive an offline restart', async () => {
@@ -36,6 +47,15 @@ test('yesterday’s cached count is not shown as today’s', async () => {
   await renderApp({ fakes });
 
   expect(await screen.findByLabelText('Today: –')).toBeOnTheScreen();
+});
+
+test('the screen reader announces a lost connection once', async () => {
+  const { device } = await openScreen(['Verify']);
+  const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+  device.setOnline(false);
+
+  expect(announceMock.mock.calls).toEqual([['No connection']]);
 });
 
 test('a screen that crashes offers a restart that keeps the session', async () => {
