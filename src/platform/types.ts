@@ -149,6 +149,8 @@ export interface SharedFile {
 export interface SharingAdapter {
   /** Opens the share sheet. Cancellation resolves too. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copy that `shareFile` keeps for the receiving app. */
+  deleteSharedCopy(): Promise<void>;
 }
 
 /** Everything that the app needs from the device. The entry point passes it to `App`. */

@@ -72,6 +72,7 @@ export function createFakeDevice(api: FakeApi) {
         fileSystem.assertTemporaryFileExists(file.uri);
         sharedFiles.push(file);
       },
+      deleteSharedCopy: () => Promise.resolve(),
     },
   };
 

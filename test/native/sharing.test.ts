@@ -35,3 +35,9 @@ test('replaces the previous copy', async () => {
   await shareReport('second');
   expect(fileContents.get('/caches/share/report.pdf')).toBe('second');
 });
+
+test('deleteSharedCopy deletes the copy', async () => {
+  await shareReport('first');
+  await sharing.deleteSharedCopy();
+  expect(fileContents.has('/caches/share/report.pdf')).toBe(false);
+});

@@ -17,4 +17,5 @@ export const sharing: SharingAdapter = {
     await copyFile(toFilePath(uri), copyPath);
     await Share.open({ url: toFileUri(copyPath), type: mimeType, failOnCancel: false });
   },
+  deleteSharedCopy: () => deleteIfExists(SHARE_DIRECTORY),
 };

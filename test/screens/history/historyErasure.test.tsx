@@ -104,6 +104,20 @@ test('deleting a person erases their name and photos before the history has relo
   expect(readDeviceData(fakes)).not.toMatch(/Ana Test|\.jpg/);
 });
 
+test.each([
+  ['a result', ['Delete result', 'Delete']],
+  ['a person', [/^Ana Test, 75%/, 'Delete Person', 'Delete']],
+  ['a face', [/^Ana Test, 75%/, 'Photo 1 of 1', 'Delete', 'Delete']],
+])('deleting %s erases the copy of the last export', async (_recordName, buttonNames) => {
+  const fakes = createFakes();
+  await openResult(buildEnrolledMatch(fakes), fakes);
+  const deleteSpy = jest.spyOn(fakes.device.platform.sharing, 'deleteSharedCopy');
+
+  await pressButtons(...buttonNames);
+
+  expect(deleteSpy).toHaveBeenCalled();
+});
+
 test('signing out erases the history', async () => {
   const { fakes } = await openHistory([buildAnalyzeOperation()]);
 

@@ -71,12 +71,32 @@ test('retrying a deletion that timed out succeeds', async () => {
   expect(await screen.findByText('Person deleted')).toBeOnTheScreen();
 });
 
-test('a person deleted on another phone is reported as unavailable', async () => {
-  const { account, person } = await openPerson();
-  await pressButtons('Back');
-  await advanceTime(100);
-  account.deletePerson(person.id);
-  await pressButtons('Ana Test');
+describe('a person deleted on another phone', () => {
+  async function openDeletedPerson() {
+    const app = await openPerson();
+    await pressButtons('Back');
+    app.account.deletePerson(app.person.id);
+    await pressButtons('Ana Test');
+    return app;
+  }
 
-  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  test('is reported as unavailable', async () => {
+    await openDeletedPerson();
+
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  });
+
+  test('leaves Home once opened', async () => {
+    await openDeletedPerson();
+
+    await pressButtons('Back');
+
+    expect(screen.queryByRole('button', { name: 'Ana Test' })).toBeNull();
+  });
+
+  test('has no cached images once opened', async () => {
+    const { listCachedPaths } = await openDeletedPerson();
+
+    expect(listCachedPaths()).toBe('');
+  });
 });
