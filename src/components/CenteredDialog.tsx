@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../config/theme';
+import { useEntranceProgress } from '../hooks/useEntranceProgress';
 import { AppText } from './AppText';
 import { ModalOverlay, type ModalControlProps } from './ModalOverlay';
+
+const INITIAL_SCALE = 0.92;
 
 export interface CenteredDialogProps extends ModalControlProps {
   title: string;
@@ -12,10 +15,9 @@ export interface CenteredDialogProps extends ModalControlProps {
 }
 
 export function CenteredDialog({ title, message, children, ...modalProps }: CenteredDialogProps) {
-  const marginBottom = useSafeAreaInsets().bottom + spacing.md;
   return (
     <ModalOverlay {...modalProps} justifyContent="center">
-      <View style={[styles.panel, { marginBottom }]}>
+      <DialogPanel>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
@@ -31,8 +33,21 @@ export function CenteredDialog({ title, message, children, ...modalProps }: Cent
           </View>
           {children}
         </ScrollView>
-      </View>
+      </DialogPanel>
     </ModalOverlay>
+  );
+}
+
+function DialogPanel({ children }: { children: ReactNode }) {
+  const marginBottom = useSafeAreaInsets().bottom + spacing.md;
+  const scale = useEntranceProgress().interpolate({
+    inputRange: [0, 1],
+    outputRange: [INITIAL_SCALE, 1],
+  });
+  return (
+    <Animated.View style={[styles.panel, { marginBottom, transform: [{ scale }] }]}>
+      {children}
+    </Animated.View>
   );
 }
 

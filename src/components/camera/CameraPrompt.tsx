@@ -2,18 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
 import { Spinner } from '../Spinner';
+import { VerdictMark } from '../VerdictMark';
 import type { Prompt } from './prompts';
 
 /** The current instruction. The screen reader speaks it each time it changes. */
-export function CameraPrompt({ title, advice, icon, isBusy }: Prompt) {
+export function CameraPrompt({ title, advice, isPositive, isBusy }: Prompt) {
   useAnnouncement(`${title}. ${advice}`);
   return (
     <View accessible style={styles.prompt}>
       <View style={styles.titleRow}>
         {isBusy && <Spinner />}
-        {icon && <Icon name={icon} size={24} />}
+        {isPositive !== undefined && <VerdictMark isPositive={isPositive} size={26} />}
         <AppText variant="title" isCentered style={styles.title}>
           {title}
         </AppText>

@@ -21,7 +21,7 @@ export function WinkVerdictPanel({ result, facing, onRestart }: WinkVerdictPanel
       actions={!confirmed && <Button label="Try again" icon="rotate-cw" onPress={onRestart} />}
     >
       <CameraPrompt
-        icon={confirmed ? 'circle-check' : 'circle-x'}
+        isPositive={confirmed}
         title={confirmed ? 'Confirmed' : 'Not confirmed'}
         advice={`${formatPercentage(result.confidence)} confidence`}
       />

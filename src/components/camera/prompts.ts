@@ -1,12 +1,12 @@
 import type { CameraSession } from '../../hooks/useCameraSession';
 import type { PositioningHint } from '../../services/tracking/positioning';
 import type { WinkHint } from '../../services/tracking/winkSession';
-import type { IconName } from '../Icon';
 
 export interface Prompt {
   title: string;
   advice: string;
-  icon?: IconName;
+  /** Set when `title` is a verdict. */
+  isPositive?: boolean;
   isBusy?: boolean;
 }
 

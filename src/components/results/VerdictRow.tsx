@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import type { VerdictBlock } from '../../services/results/types';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { InverseContext } from '../InverseContext';
-
-const MARK_SIZE = 36;
+import { VerdictMark } from '../VerdictMark';
 
 export function VerdictRow({ label, confidence, isPositive }: VerdictBlock) {
   return (
@@ -16,11 +13,7 @@ export function VerdictRow({ label, confidence, isPositive }: VerdictBlock) {
       style={styles.row}
     >
       <View style={styles.verdict}>
-        <View style={[styles.mark, isPositive && styles.filled]}>
-          <InverseContext value={isPositive}>
-            <Icon name={isPositive ? 'check' : 'x'} size={22} />
-          </InverseContext>
-        </View>
+        <VerdictMark isPositive={isPositive} size={36} />
         <AppText variant="display" style={styles.label}>
           {label}
         </AppText>
@@ -45,15 +38,5 @@ const styles = StyleSheet.create({
   },
   verdict: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flexShrink: 1 },
-  mark: {
-    width: MARK_SIZE,
-    height: MARK_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.primary,
-  },
-  filled: { backgroundColor: colors.primary },
   confidence: { alignItems: 'flex-end' },
 });
