@@ -4,13 +4,13 @@ export function normalizeText(text: unknown): string {
   return String(text).trim().split(/\s+/).join(' ').normalize('NFC');
 }
 
-/** Search ignores case and accents, and treats a hyphen as a space. */
+/** Search ignores case and accents, and treats a hyphen, bracket, quote or slash as a space. */
 export function toSearchKey(text = ''): string {
   return normalizeText(text)
     .toLowerCase()
     .normalize('NFD')
     .replace(/\p{Mn}/gu, '')
-    .replaceAll('-', ' ');
+    .replace(/[\p{Pd}()[\]"“”„«»/]/gu, ' ');
 }
 
 export function getPage<Item>(items: Item[], { cursor = '0', limit = '50' }: Query) {

@@ -8,14 +8,17 @@ export interface OperationFilter {
   to?: string;
 }
 
-/** Ignores case, accents, hyphens and apostrophe style, as the server's search does. */
+/** White space, hyphens, brackets, double quotes and slashes. */
+const WORD_SEPARATOR_PATTERN = /[\s\u2010-\u2015()[\]"“”„«»/-]+/g;
+
+/** Ignores case, accents, word separators and apostrophe style, as the server's search does. */
 function normalizeName(name: string): string {
   return name
     .toUpperCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")
-    .replace(/[\s\u2010-\u2015-]+/g, ' ');
+    .replace(WORD_SEPARATOR_PATTERN, ' ');
 }
 
 function hasWordPrefix(name: string, search: string): boolean {

@@ -15,6 +15,15 @@ test.each([
   expect(filterOperations([operation], { search }).includes(operation)).toBe(isMatch);
 });
 
+test.each(['Robert (Bob) Test', 'Robert “Bob” Test', 'Robert/Bob'])(
+  'searching %s for "bob" matches',
+  name => {
+    const operation = buildRecognizeOperation({}, { matchedNames: [name] });
+
+    expect(filterOperations([operation], { search: 'bob' })).toEqual([operation]);
+  },
+);
+
 test('a day runs from local midnight up to the next one', () => {
   const day = new Date(2027, 2, 28, 15);
   const operations = [
