@@ -14,7 +14,7 @@ import { fitLogisticRegression } from './logisticRegression.js';
 /** The classical cues easily learn a source's camera, so they are shrunk and the network is not. */
 const CLASSICAL_CUE_L2_PENALTY = 30;
 
-/** The fraction of the fitted live faces that is rejected. On a new source it is 2–4 times this. */
+/** The fraction of the fitted live faces that is rejected. On a new source it is higher. */
 const FITTED_REJECTION_RATES = { absent: 0.15, passed: 0.02 };
 
 const MAX_MODEL_OFFSET = 20;
