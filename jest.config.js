@@ -5,10 +5,12 @@ const uncompiledPackages = [
   '@reduxjs/toolkit',
   'expo-checkbox',
   'immer',
+  'p-limit',
   'react-native',
   'react-redux',
   'toastify-react-native',
   'yaml',
+  'yocto-queue',
 ];
 
 module.exports = {

@@ -16,7 +16,9 @@ export function useCachedImage(
   const isUnknown = state === undefined;
 
   useEffect(() => {
-    void imageCache.loadImage(imageRef, variant);
+    const controller = new AbortController();
+    void imageCache.loadVisibleImage(imageRef, variant, controller.signal);
+    return () => controller.abort();
   }, [imageCache, imageRef, variant, isOnline, isUnknown]);
 
   return state;

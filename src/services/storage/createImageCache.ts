@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { REQUEST_TIMEOUT_MS } from '../../config/limits';
 import type { FileAdapter } from '../../platform/types';
 import type { Schemas } from '../../types/api';
@@ -5,7 +6,8 @@ import { formatAuthorization } from '../api/createApiClient';
 import { CACHE_ROOT_DIRECTORY, getCacheDirectory, trimDirectory } from './cacheDirectories';
 
 const MAX_CACHE_BYTES = 150 * 1024 * 1024;
-const DOWNLOADS_PER_TRIM = 50;
+const DOWNLOADS_PER_TRIM = 200;
+const MAX_CONCURRENT_THUMBNAIL_DOWNLOADS = 4;
 const IMAGE_VARIANTS = ['full', 'thumbnail'] as const;
 
 export type ImageVariant = (typeof IMAGE_VARIANTS)[number];
@@ -27,6 +29,7 @@ export function createImageCache({ files, baseUrl, getSession }: ImageCacheOptio
   const statesByPath = new Map<string, CachedImageState>();
   const pendingLoadsByPath = new Map<string, Promise<CachedImageState>>();
   const listeners = new Set<() => void>();
+  const limitThumbnailDownloads = pLimit(MAX_CONCURRENT_THUMBNAIL_DOWNLOADS);
   let pendingDeletion: Promise<unknown> = Promise.resolve();
   let downloadCount = 0;
 
@@ -82,6 +85,19 @@ export function createImageCache({ files, baseUrl, getSession }: ImageCacheOptio
     return state;
   }
 
+  /** Queues thumbnail downloads, and skips one whose row has scrolled away and aborted `signal`. */
+  async function loadVisibleImage(imageRef: string, variant: ImageVariant, signal: AbortSignal) {
+    const path = getPath(imageRef, variant);
+    if (statesByPath.get(path)?.status === 'ready') {
+      return;
+    }
+    if (variant === 'full' || (await files.getFileUri(path))) {
+      await loadImage(imageRef, variant);
+    } else {
+      await limitThumbnailDownloads(async () => signal.aborted || loadImage(imageRef, variant));
+    }
+  }
+
   /** Waits for running downloads first, so that none writes a file after the deletion. */
   function deletePaths(paths: string[]): Promise<void> {
     const precedingTasks = [pendingDeletion, ...pendingLoadsByPath.values()];
@@ -100,6 +116,7 @@ export function createImageCache({ files, baseUrl, getSession }: ImageCacheOptio
 
   return {
     loadImage,
+    loadVisibleImage,
     /** Undefined until `loadImage` has finished for this image. */
     getImageState: (imageRef: string, variant: ImageVariant) =>
       statesByPath.get(getPath(imageRef, variant)),

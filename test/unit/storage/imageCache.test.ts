@@ -22,6 +22,16 @@ test('simultaneous and later loads share one download', async () => {
   expect(api.getRequests('getImage')).toHaveLength(1);
 });
 
+test('a queued thumbnail is not downloaded once its row has unmounted', async () => {
+  const { api, cache, imageRef } = createCacheWithImage();
+  const controller = new AbortController();
+  const load = cache.loadVisibleImage(imageRef, 'thumbnail', controller.signal);
+  controller.abort();
+  await load;
+
+  expect(api.getRequests('getImage')).toHaveLength(0);
+});
+
 test('an image that the server lacks is removed', async () => {
   const { cache } = createCacheWithImage();
 
