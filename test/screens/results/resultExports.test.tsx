@@ -35,7 +35,7 @@ function buildGroupAnalysis() {
   });
 }
 
-test('a PNG is saved, shared and then deleted', async () => {
+test('the saved PNG is shared', async () => {
   const { device } = await openResult(buildVerifyOperation());
 
   await startPngExport();
@@ -44,7 +44,6 @@ test('a PNG is saved, shared and then deleted', async () => {
   expect(device.sharedFiles).toMatchObject([
     { uri: device.gallery.savedUris[0], mimeType: 'image/png' },
   ]);
-  expect(device.temporaryFiles.size).toBe(0);
 });
 
 test('the card is not captured before its photos have loaded', async () => {
@@ -71,10 +70,29 @@ test('a denied photo permission fails the PNG export with a message', async () =
 
   expect(screen.getByText('Can’t save the image')).toBeOnTheScreen();
   expect(device.sharedFiles).toEqual([]);
+});
+
+test.each([true, false])('a PNG export leaves no file when canSave is %s', async canSave => {
+  const { device } = await openResult(buildFailedOperation());
+  const captureSpy = jest.spyOn(device.platform.viewCapture, 'captureView');
+  device.gallery.canSave = canSave;
+
+  await startPngExport();
+
+  expect(captureSpy).toHaveBeenCalled();
   expect(device.temporaryFiles.size).toBe(0);
 });
 
-test('a PDF is shared and then deleted', async () => {
+test('a PDF export leaves no file', async () => {
+  const { device } = await openResult(buildFailedOperation());
+
+  await pressButtons('Export PDF');
+
+  expect(device.pdfRequests).toHaveLength(1);
+  expect(device.temporaryFiles.size).toBe(0);
+});
+
+test('a PDF is shared under its type and time', async () => {
   const { device } = await openResult(buildFailedOperation());
 
   await pressButtons('Export PDF');
@@ -82,7 +100,6 @@ test('a PDF is shared and then deleted', async () => {
   expect(device.sharedFiles).toMatchObject([
     { fileName: expect.stringMatching(/^likeness-verify-[\d-]+\.pdf$/) },
   ]);
-  expect(device.temporaryFiles.size).toBe(0);
 });
 
 test('the PDF draws the overlay that the card shows', async () => {
