@@ -5,14 +5,7 @@ function formatInputDate(date: Date | undefined): string | undefined {
   return date && formatISO(date, { representation: 'date' });
 }
 
-export function DatePicker({
-  label,
-  value,
-  minimumDate,
-  maximumDate,
-  onPick,
-  onCancel,
-}: DatePickerProps) {
+export function DatePicker({ label, value, maximumDate, onPick, onCancel }: DatePickerProps) {
   function submitDate(input: HTMLInputElement) {
     if (input.validity.valid) {
       onPick(parseISO(input.value));
@@ -26,8 +19,8 @@ export function DatePicker({
       autoFocus
       required
       defaultValue={formatInputDate(value)}
-      // The default minimum makes a partly typed year, such as 0020, invalid.
-      min={formatInputDate(minimumDate) ?? '1970-01-01'}
+      // The minimum makes a partly typed year, such as 0020, invalid.
+      min="1970-01-01"
       max={formatInputDate(maximumDate)}
       onChange={event => submitDate(event.currentTarget)}
       onKeyDown={event => {

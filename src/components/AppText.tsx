@@ -8,7 +8,7 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   tone?: TextTone;
   isCentered?: boolean;
-  /** Equal-width digits, for figures that change or align in a column. */
+  /** Equal-width digits, for numbers that change or align in a column. */
   isTabular?: boolean;
 }
 

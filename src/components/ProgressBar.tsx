@@ -8,7 +8,7 @@ interface ProgressBarProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Decorative: print the figure beside it. */
+/** Decorative: print the value beside it. */
 export function ProgressBar({ fraction, isMuted, style }: ProgressBarProps) {
   return (
     <View aria-hidden style={[styles.track, style]}>

@@ -2,7 +2,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, spacing } from '../config/theme';
 import { listRowStyles } from './ListRow';
 
-type SkeletonProps = Pick<ViewStyle, 'width' | 'height' | 'aspectRatio' | 'borderRadius' | 'flex'>;
+type SkeletonProps = Pick<ViewStyle, 'width' | 'height' | 'aspectRatio' | 'borderRadius'>;
 
 /** A grey block that holds the layout of content that is still loading. */
 export function Skeleton(dimensions: SkeletonProps) {

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 export function useDeferredAction(closeModal: () => void) {
   const deferredAction = useRef<() => void>(null);
 
-  function closeThenRun(action: () => void) {
+  function closeAndDeferAction(action: () => void) {
     deferredAction.current = action;
     closeModal();
   }
@@ -15,5 +15,5 @@ export function useDeferredAction(closeModal: () => void) {
     action?.();
   }
 
-  return { closeThenRun, runDeferredAction };
+  return { closeAndDeferAction, runDeferredAction };
 }

@@ -13,7 +13,7 @@ interface DeletionOptions {
 export function useDeletionDialog({ deleteRecord, mutation, toastTitle }: DeletionOptions) {
   const navigation = useStackNavigation();
   const dialog = useDisclosure();
-  const { closeThenRun, runDeferredAction } = useDeferredAction(dialog.close);
+  const { closeAndDeferAction, runDeferredAction } = useDeferredAction(dialog.close);
 
   function openDialog() {
     mutation.reset();
@@ -24,7 +24,7 @@ export function useDeletionDialog({ deleteRecord, mutation, toastTitle }: Deleti
     const { error } = await deleteRecord();
     if (!error) {
       // Other screens in the stack can hold the record or its photos.
-      closeThenRun(() => {
+      closeAndDeferAction(() => {
         navigation.popToTop();
         showConfirmationToast(toastTitle);
       });

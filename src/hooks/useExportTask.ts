@@ -4,7 +4,7 @@ import { useCallback, useRef, useState } from 'react';
 import { PermissionDeniedError } from '../platform/PermissionDeniedError';
 import { showFailureToast, showRequestErrorToast } from '../utils/toasts';
 
-export type ExportFormat = 'png' | 'pdf';
+type ExportFormat = 'png' | 'pdf';
 
 function showExportError(error: unknown): void {
   if (error instanceof PermissionDeniedError) {

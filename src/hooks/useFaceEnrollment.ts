@@ -21,16 +21,16 @@ export interface FaceConflict extends CandidateFace {
 /** Saves a face for a person, and opens a dialog when the server doubts whose face it is. */
 export function useFaceEnrollment(personId: string, onSaved: () => void) {
   const [addFace, mutation] = useAddFaceMutation();
-  const sendIdempotently = useIdempotencyKey();
+  const sendIdempotentRequest = useIdempotencyKey();
   const [hasConsent, setHasConsent] = useState(false);
   const [conflict, setConflict] = useState<FaceConflict>();
   const conflictDialog = useDisclosure();
-  const { closeThenRun, runDeferredAction } = useDeferredAction(conflictDialog.close);
+  const { closeAndDeferAction, runDeferredAction } = useDeferredAction(conflictDialog.close);
   const requestError = mutation.error && toApiError(mutation.error);
   const saveError = requestError?.person ? undefined : requestError;
 
   function sendFace({ photo }: CandidateFace, overrideWarnings: boolean) {
-    return sendIdempotently(addFace, {
+    return sendIdempotentRequest(addFace, {
       personId,
       imageUri: photo.uri,
       consent: hasConsent,
@@ -51,10 +51,10 @@ export function useFaceEnrollment(personId: string, onSaved: () => void) {
     }
   }
 
-  async function saveDespiteConflict(candidate: CandidateFace) {
+  async function overrideConflict(candidate: CandidateFace) {
     const { error } = await sendFace(candidate, true);
     if (!error) {
-      closeThenRun(onSaved);
+      closeAndDeferAction(onSaved);
     }
   }
 
@@ -70,7 +70,7 @@ export function useFaceEnrollment(personId: string, onSaved: () => void) {
       isOpen: conflictDialog.isOpen,
       onClose: conflictDialog.close,
       onClosed: runDeferredAction,
-      onConfirm: () => saveDespiteConflict(conflict),
+      onConfirm: () => overrideConflict(conflict),
       isLoading: mutation.isLoading,
       error: saveError,
     },

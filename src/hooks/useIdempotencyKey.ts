@@ -9,7 +9,7 @@ import { isRetryableError } from '../services/api/apiError';
 export function useIdempotencyKey() {
   const unsettledAttempt = useRef<{ signature: string; idempotencyKey: string }>(null);
 
-  return async function sendIdempotently<
+  return async function sendIdempotentRequest<
     Request extends object,
     Result extends { error?: unknown },
   >(

@@ -42,8 +42,8 @@ export function useLivenessCheck(camera: CameraSession) {
   const isOnline = useIsOnline();
   const [session, updateSession] = useStateWithFiles(INITIAL_LIVENESS_SESSION, listLivenessFiles);
 
-  const needsFrames = session.phase === 'positioning' || session.phase === 'challenge';
-  const isStreaming = useFrameStream(camera, needsFrames, frame =>
+  const isTracking = session.phase === 'positioning' || session.phase === 'challenge';
+  const isStreaming = useFrameStream(camera, isTracking, frame =>
     updateSession(current => applyLivenessFrame(current, frame, thresholds), frame.uri),
   );
 
@@ -77,5 +77,5 @@ export function useLivenessCheck(camera: CameraSession) {
   }, [operation, navigation]);
 
   const restartCheck = () => updateSession(() => INITIAL_LIVENESS_SESSION);
-  return { session, error, resendRequest, restartCheck };
+  return { session, isTracking, error, resendRequest, restartCheck };
 }

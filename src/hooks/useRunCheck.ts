@@ -6,11 +6,11 @@ import { useIdempotencyKey } from './useIdempotencyKey';
 /** Runs a logged check. Calling `runCheck` again with the same request after an error retries it. */
 export function useRunCheck() {
   const [triggerCheck, { isLoading, error, reset }] = useRunCheckMutation();
-  const sendIdempotently = useIdempotencyKey();
+  const sendIdempotentRequest = useIdempotencyKey();
 
   /** Resolves to undefined on failure, and sets `error`. */
   async function runCheck(request: CheckRequest): Promise<CompletedOperation | undefined> {
-    const { data } = await sendIdempotently(triggerCheck, request);
+    const { data } = await sendIdempotentRequest(triggerCheck, request);
     return data;
   }
 

@@ -55,7 +55,7 @@ export interface ImageResizerAdapter {
   resizeImage(uri: string, options: ResizeOptions): Promise<LocalImage>;
 }
 
-export interface FileEntry {
+interface FileEntry {
   path: string;
   byteCount: number;
   /** Milliseconds since the Unix epoch. */
@@ -114,7 +114,6 @@ export interface HapticsAdapter {
 export interface DatePickerProps {
   label: string;
   value: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
   onPick(date: Date): void;
   onCancel(): void;

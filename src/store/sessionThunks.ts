@@ -13,7 +13,7 @@ export function signOut(): StoreThunk<Promise<unknown>> {
 }
 
 /** Deletes the files that an earlier run left when the system terminated it. */
-export function deleteLeftoverFiles(): StoreThunk<Promise<unknown>> {
+export function deleteOrphanedFiles(): StoreThunk<Promise<unknown>> {
   return (_dispatch, getState, { imageCache, platform }) =>
     Promise.allSettled([
       platform.files.deleteAllTemporaryFiles(),

@@ -11,7 +11,7 @@ export function formatTime(date: DateValue): string {
 }
 
 /** The phone's offset at `date`, such as "UTC+1" or "UTC+5:30". */
-export function formatUtcOffset(date: DateValue): string {
+function formatUtcOffset(date: DateValue): string {
   return format(date, 'O').replace('GMT', 'UTC');
 }
 

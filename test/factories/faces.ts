@@ -1,9 +1,8 @@
+import type { TrackedFace } from '../../src/services/tracking/types';
 import { buildBox } from './records';
 import { createId, type Schemas } from './schemas';
 
 export const IMAGE_SIZE = { width: 960, height: 1280 };
-
-type TrackedFace = NonNullable<Schemas['TrackedFrame']['face']>;
 
 export function computeConfidence(distance: number): number {
   return Math.max(0, (1 - distance / 0.8) * 100);

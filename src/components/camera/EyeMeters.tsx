@@ -3,7 +3,7 @@ import { spacing } from '../../config/theme';
 import { useAccount } from '../../hooks/useAccount';
 import type { CameraFacing } from '../../platform/types';
 import type { EyeRatios } from '../../services/tracking/winkRule';
-import { formatEar, getEyeStateLabel } from '../../services/results/formatFigures';
+import { formatEar, getEyeStateLabel } from '../../services/results/formatMetrics';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ProgressBar } from '../ProgressBar';

@@ -8,6 +8,7 @@ import type { CameraFacing } from '../../platform/types';
 import { countCompletedTurns, TURN_COUNT } from '../../services/tracking/headTurnChallenge';
 import type { LivenessSession } from '../../services/tracking/livenessSession';
 import type { Side } from '../../types/api';
+import { clampValue } from '../../utils/clampValue';
 import { ProgressBar } from '../ProgressBar';
 import { ServerButton } from '../ServerButton';
 import { CameraPanel } from './CameraPanel';
@@ -37,9 +38,8 @@ function getTurnProgress(session: LivenessSession): number {
 
 /** Holds the state that changes with every frame, so that the preview does not re-render. */
 export function LivenessOverlay({ camera }: { camera: CameraSession }) {
-  const { session, error, resendRequest, restartCheck } = useLivenessCheck(camera);
+  const { session, isTracking, error, resendRequest, restartCheck } = useLivenessCheck(camera);
   const isOnline = useIsOnline();
-  const isTracking = session.phase === 'positioning' || session.phase === 'challenge';
   const isInterrupted = session.phase === 'interrupted';
   const hint = useDebouncedValue(getLivenessHint(session));
   const problemPrompt = getWaitingPrompt(camera, isOnline) ?? (hint && HINT_PROMPTS[hint]);
@@ -77,7 +77,7 @@ function TurnSteps({ turnProgress }: { turnProgress: number }) {
       {Array.from({ length: TURN_COUNT }, (_, index) => (
         <ProgressBar
           key={index}
-          fraction={Math.min(1, Math.max(0, turnProgress - index))}
+          fraction={clampValue(turnProgress - index, 0, 1)}
           style={styles.step}
         />
       ))}

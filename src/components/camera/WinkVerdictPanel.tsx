@@ -1,5 +1,5 @@
 import type { CameraFacing } from '../../platform/types';
-import { formatPercentage } from '../../services/results/formatFigures';
+import { formatPercentage } from '../../services/results/formatMetrics';
 import type { Schemas } from '../../types/api';
 import { Button } from '../Button';
 import { CameraPanel } from './CameraPanel';

@@ -63,7 +63,7 @@ export const OperationRow = memo(function OperationRow({ operation, dayLabel }: 
           tone={isDone ? 'primary' : 'secondary'}
           isTabular
         >
-          {description.figure}
+          {description.confidenceLabel}
         </AppText>
       }
       onPress={() => navigation.navigate('Result', { operationId: id })}

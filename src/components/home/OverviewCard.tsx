@@ -24,9 +24,9 @@ export function OverviewCard({ onRetry }: { onRetry(): void }) {
   return (
     <Card style={styles.card}>
       <View style={styles.counts}>
-        <CountFigure label="People" count={personCount} isLoading={isFetching} />
-        <CountFigure label="Faces" count={faceCount} isLoading={isFetching} />
-        <CountFigure label="Today" count={todayOperationCount} isLoading={isFetching} />
+        <CountColumn label="People" count={personCount} isLoading={isFetching} />
+        <CountColumn label="Faces" count={faceCount} isLoading={isFetching} />
+        <CountColumn label="Today" count={todayOperationCount} isLoading={isFetching} />
       </View>
       <View style={[styles.peopleRow, newestPeople.length > 0 && styles.singleLine]}>
         <IconButton icon="plus" label="Add person" onPress={addSheet.open} isDisabled={!isOnline} />
@@ -59,7 +59,7 @@ interface CountFigureProps {
   isLoading: boolean;
 }
 
-function CountFigure({ label, count, isLoading }: CountFigureProps) {
+function CountColumn({ label, count, isLoading }: CountFigureProps) {
   const text = count === undefined ? '–' : formatInteger(count);
   return (
     <View accessible role="group" aria-label={`${label}: ${text}`} style={styles.count}>

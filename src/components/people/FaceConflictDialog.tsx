@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import type { FaceConflict } from '../../hooks/useFaceEnrollment';
 import { getErrorMessage } from '../../services/api/errorMessages';
-import { formatMatchConfidence } from '../../services/results/formatFigures';
+import { formatMatchConfidence } from '../../services/results/formatMetrics';
 import { AppText } from '../AppText';
 import { CachedImage } from '../CachedImage';
 import { ConfirmDialog } from '../ConfirmDialog';

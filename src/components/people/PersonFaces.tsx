@@ -23,7 +23,7 @@ export function PersonFaces({ faces }: { faces: FaceImage[] }) {
   const [deleteFace, deletion] = useDeleteFaceMutation();
   const viewerSheet = useDisclosure();
   const deleteDialog = useDisclosure();
-  const { closeThenRun, runDeferredAction } = useDeferredAction(viewerSheet.close);
+  const { closeAndDeferAction, runDeferredAction } = useDeferredAction(viewerSheet.close);
 
   function openViewer(face: FaceImage) {
     setSelectedFace(face);
@@ -77,7 +77,7 @@ export function PersonFaces({ faces }: { faces: FaceImage[] }) {
                 variant="secondary"
                 icon="trash-2"
                 label="Delete"
-                onPress={() => closeThenRun(() => openDeleteDialog(selectedFace))}
+                onPress={() => closeAndDeferAction(() => openDeleteDialog(selectedFace))}
               />
               <Button label="Done" onPress={viewerSheet.close} />
             </ButtonRow>

@@ -29,8 +29,8 @@ export function PersonNameSheet({ person, isOpen, onClose, onSaved }: PersonName
   const [createPerson, creation] = useCreatePersonMutation();
   const [renamePerson, renaming] = useRenamePersonMutation();
   const mutation = person ? renaming : creation;
-  const sendIdempotently = useIdempotencyKey();
-  const { closeThenRun, runDeferredAction } = useDeferredAction(onClose);
+  const sendIdempotentRequest = useIdempotencyKey();
+  const { closeAndDeferAction, runDeferredAction } = useDeferredAction(onClose);
   const form = useSchemaForm({
     schema: personSchema,
     defaultValues: { name: person?.name ?? '' },
@@ -40,9 +40,9 @@ export function PersonNameSheet({ person, isOpen, onClose, onSaved }: PersonName
   async function saveName({ name }: { name: string }) {
     const { data, error } = person
       ? await renamePerson({ personId: person.id, name })
-      : await sendIdempotently(createPerson, { name });
+      : await sendIdempotentRequest(createPerson, { name });
     if (data) {
-      closeThenRun(() => {
+      closeAndDeferAction(() => {
         form.reset({ name: person ? data.name : '' });
         onSaved(data);
       });

@@ -15,7 +15,7 @@ interface PhotoSourceSheetProps {
 }
 
 export function PhotoSourceSheet({ sources, isOpen, onClose }: PhotoSourceSheetProps) {
-  const { closeThenRun, runDeferredAction } = useDeferredAction(onClose);
+  const { closeAndDeferAction, runDeferredAction } = useDeferredAction(onClose);
   return (
     <BottomSheet title="Add a photo" isOpen={isOpen} onClose={onClose} onClosed={runDeferredAction}>
       <View style={styles.sources}>
@@ -23,7 +23,7 @@ export function PhotoSourceSheet({ sources, isOpen, onClose }: PhotoSourceSheetP
           <PressableSurface
             key={label}
             label={label}
-            onPress={() => closeThenRun(onSelect)}
+            onPress={() => closeAndDeferAction(onSelect)}
             style={styles.source}
           >
             <Icon name={icon} size={26} />

@@ -18,7 +18,7 @@ export function FaceLabel({ label, frameSize }: { label: PositionedLabel; frameS
       <View style={[styles.pill, !name && styles.disc, isInverse && styles.inverse]}>
         <InverseContext value={isInverse}>
           {ordinal !== undefined && (
-            <AppText {...textProps} tone={name ? 'tertiary' : 'primary'} style={styles.figure}>
+            <AppText {...textProps} tone={name ? 'tertiary' : 'primary'} style={styles.number}>
               {ordinal}
             </AppText>
           )}
@@ -28,7 +28,7 @@ export function FaceLabel({ label, frameSize }: { label: PositionedLabel; frameS
             </AppText>
           )}
           {confidence !== undefined && (
-            <AppText {...textProps} style={styles.figure}>
+            <AppText {...textProps} style={styles.number}>
               {confidence}
             </AppText>
           )}
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   disc: { width: '100%' },
   inverse: { backgroundColor: colors.primary },
   name: { flexShrink: 1, fontFamily: fonts.semiBold },
-  figure: { flexShrink: 0, fontFamily: fonts.semiBold },
+  number: { flexShrink: 0, fontFamily: fonts.semiBold },
 });

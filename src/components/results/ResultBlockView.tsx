@@ -29,10 +29,10 @@ export function ResultBlockView({ block }: { block: ResultBlock }) {
           message={block.message}
         />
       );
-    case 'figure':
+    case 'metric':
       return (
-        <View accessible style={styles.figure}>
-          <AppText variant="detail" tone="secondary" style={styles.figureLabel}>
+        <View accessible style={styles.metric}>
+          <AppText variant="detail" tone="secondary" style={styles.metricLabel}>
             {block.label}
           </AppText>
           <AppText variant="label">{block.value}</AppText>
@@ -54,11 +54,11 @@ export function ResultBlockView({ block }: { block: ResultBlock }) {
 }
 
 const styles = StyleSheet.create({
-  figure: {
+  metric: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
-  figureLabel: { flexShrink: 1 },
+  metricLabel: { flexShrink: 1 },
 });

@@ -16,7 +16,7 @@ interface ResultCardProps {
   operation: Operation;
   photos: ResultPhoto[];
   blocks: ResultBlock[];
-  /** Controls between the photos and the figures. */
+  /** Controls between the photos and the metrics. */
   children?: ReactNode;
 }
 

@@ -2,7 +2,7 @@ import { MAX_FACES_PER_PERSON } from '../../config/limits';
 import { formatCount } from '../../utils/formatCount';
 import { toApiError, type ApiError, type ApiErrorCode } from './apiError';
 
-export interface ErrorMessage {
+interface ErrorMessage {
   title: string;
   advice: string;
 }

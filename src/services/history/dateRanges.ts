@@ -8,7 +8,7 @@ export interface DayRange {
 }
 
 /** A range relative to today, so that it moves at midnight. */
-export interface DatePreset {
+interface DatePreset {
   label: string;
   firstDaysAgo: number;
   lastDaysAgo: number;

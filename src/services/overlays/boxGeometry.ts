@@ -1,9 +1,5 @@
 import type { Box, ImageSize } from '../../types/api';
 
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
 export function getBoundingBox(boxes: Box[]): Box {
   const x = Math.min(...boxes.map(box => box.x));
   const y = Math.min(...boxes.map(box => box.y));

@@ -1,6 +1,7 @@
 import type { Box } from '../../types/api';
+import { clampValue } from '../../utils/clampValue';
 import { estimateTextWidth } from '../../utils/estimateTextWidth';
-import { clamp, expandBox, getCenterDistance, hasOverlap } from './boxGeometry';
+import { expandBox, getCenterDistance, hasOverlap } from './boxGeometry';
 import type { FaceAnnotation, FaceLabel, PositionedLabel } from './types';
 
 export const LABEL_METRICS = { height: 18, fontSize: 11, padding: 6, gap: 4 } as const;
@@ -30,8 +31,8 @@ function listAdjacentBoxes(face: Box, w: number, bounds: Box): Box[] {
   const h = LABEL_METRICS.height;
   return [face.x + (face.w - w) / 2, face.x + face.w - w, face.x].flatMap(x =>
     [face.y - FACE_MARGIN - h, face.y + face.h + FACE_MARGIN].map(y => ({
-      x: clamp(x, bounds.x, bounds.x + bounds.w - w),
-      y: clamp(y, bounds.y, bounds.y + bounds.h - h),
+      x: clampValue(x, bounds.x, bounds.x + bounds.w - w),
+      y: clampValue(y, bounds.y, bounds.y + bounds.h - h),
       w,
       h,
     })),

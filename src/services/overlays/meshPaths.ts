@@ -1,4 +1,4 @@
-import { clamp } from './boxGeometry';
+import { clampValue } from '../../utils/clampValue';
 import { createContrastStrokes, formatPoint } from './strokes';
 import type { FaceMesh, OverlayPath } from './types';
 
@@ -70,9 +70,9 @@ function createSurfacePaths(triangles: Triangle[], seamWidth: number): OverlayPa
 
   const pathDataByGray = new Map<number, string>();
   for (const triangle of triangles) {
-    const nearness = (maxDepth - computeDepth(triangle)) / depthRange;
+    const proximity = (maxDepth - computeDepth(triangle)) / depthRange;
     const brightness =
-      DEPTH_WEIGHT * nearness + (1 - DEPTH_WEIGHT) * computeIllumination(triangle.normal);
+      DEPTH_WEIGHT * proximity + (1 - DEPTH_WEIGHT) * computeIllumination(triangle.normal);
     const shade = Math.round(brightness * (SHADE_COUNT - 1)) / (SHADE_COUNT - 1);
     const gray = Math.round(DARKEST_GRAY + shade * (LIGHTEST_GRAY - DARKEST_GRAY));
     const outline = `M${triangle.vertices.map(vertex => vertex.point).join('L')}Z`;
@@ -103,6 +103,6 @@ export function createMeshPaths(mesh: FaceMesh, faceWidth: number): OverlayPath[
   const createPaths = mesh.style === 'mesh' ? createSurfacePaths : createWireframePaths;
   return createPaths(
     getVisibleTriangles(mesh),
-    clamp(faceWidth * WIRE_WIDTH_RATIO, MIN_WIRE_WIDTH, 1),
+    clampValue(faceWidth * WIRE_WIDTH_RATIO, MIN_WIRE_WIDTH, 1),
   );
 }

@@ -1,5 +1,6 @@
 import type { Box, ImageSize } from '../../types/api';
-import { clamp, expandBox, getBoundingBox, getIntersection } from './boxGeometry';
+import { clampValue } from '../../utils/clampValue';
+import { expandBox, getBoundingBox, getIntersection } from './boxGeometry';
 import { layOutLabels, MIN_NAME_LABEL_WIDTH } from './labelLayout';
 import { createMeshPaths } from './meshPaths';
 import { createBracketPaths, createDashedBoxPaths } from './strokes';
@@ -15,7 +16,7 @@ const EDGE_MARGIN = 3;
 function computeImageOffset(imageLength: number, frameLength: number, focus: number): number {
   return imageLength <= frameLength
     ? (frameLength - imageLength) / 2
-    : clamp(frameLength / 2 - focus, frameLength - imageLength, 0);
+    : clampValue(frameLength / 2 - focus, frameLength - imageLength, 0);
 }
 
 /** Covers the frame with the image, unless that would crop a face. */

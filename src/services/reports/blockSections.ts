@@ -124,7 +124,7 @@ export async function renderBlock(
       return renderEstimates(block);
     case 'face':
       return renderFace(block, readImage);
-    case 'figure':
+    case 'metric':
       return {
         content: markup`<div class="row"><div>${block.label}</div><b>${block.value}</b></div>`,
         height: 21,

@@ -13,7 +13,7 @@ import {
   PAGE_MARGIN,
   PAGE_WIDTH,
   renderDocument,
-  renderMasthead,
+  renderHeader,
   sumHeights,
   type ReportSection,
 } from './reportLayout';
@@ -54,12 +54,12 @@ function renderRow(cells: Cells, className = 'entry'): ReportSection {
 }
 
 function renderEntry(operation: Operation, thresholds: Thresholds): ReportSection {
-  const { outcome, figure } = describeOperation(operation, { thresholds });
+  const { outcome, confidenceLabel } = describeOperation(operation, { thresholds });
   return renderRow([
     formatTimestamp(operation.createdAt),
     OPERATION_LABELS[operation.type],
     outcome,
-    figure,
+    confidenceLabel,
   ]);
 }
 
@@ -106,7 +106,7 @@ export function createHistoryReport(
   const title = 'History report';
   const exportedAt = new Date();
   const introduction = [
-    renderMasthead(title, `Exported ${formatTimestamp(exportedAt)}`),
+    renderHeader(title, `Exported ${formatTimestamp(exportedAt)}`),
     renderSummary(
       `${formatCount(operations.length, 'entry', 'entries')} · ${formatFilter(filter)}`,
     ),

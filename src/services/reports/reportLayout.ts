@@ -5,7 +5,7 @@ import { markup, type Markup } from './markup';
 export const PAGE_WIDTH = 594;
 export const PAGE_MARGIN = 45;
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * PAGE_MARGIN;
-export const FONT_SIZE = 10;
+const FONT_SIZE = 10;
 export const LINE_HEIGHT = 15;
 
 /** The phone cannot measure HTML, so each part of a report states its height. */
@@ -37,7 +37,7 @@ const BASE_STYLES = markup`
   .muted { color: #595959 }
   .display { font-size: 21pt; line-height: 27pt; font-weight: 700 }
   .title { font-size: 15pt; line-height: 21pt; font-weight: 700 }
-  .masthead { padding-bottom: 9pt; border-bottom: 1.5pt solid #000 }
+  .header { padding-bottom: 9pt; border-bottom: 1.5pt solid #000 }
 `;
 
 /** An upper estimate. Wrapped text gets one more line for the space lost at word breaks. */
@@ -50,9 +50,9 @@ export function sumHeights(sections: ReportSection[]): number {
   return sections.reduce((sum, { height }) => sum + height, 0);
 }
 
-export function renderMasthead(title: string, subtitle: string): ReportSection {
+export function renderHeader(title: string, subtitle: string): ReportSection {
   const content = markup`
-    <div class="masthead">
+    <div class="header">
       <div class="row"><div class="display">${title}</div><b>Likeness</b></div>
       <div class="muted">${subtitle}</div>
     </div>`;

@@ -8,13 +8,7 @@ import { BLOCK_STYLES, renderBlock } from './blockSections';
 import { formatExportFileName } from './exportFileName';
 import { markup } from './markup';
 import { PHOTO_STYLES, renderPhotoSection, type ReadImage } from './photoSections';
-import {
-  PAGE_MARGIN,
-  PAGE_WIDTH,
-  renderDocument,
-  renderMasthead,
-  sumHeights,
-} from './reportLayout';
+import { PAGE_MARGIN, PAGE_WIDTH, renderDocument, renderHeader, sumHeights } from './reportLayout';
 
 /** One continuous page, as tall as its content. */
 export async function createResultReport(
@@ -25,7 +19,7 @@ export async function createResultReport(
   const description = describeOperation(operation, options);
   const title = `${OPERATION_LABELS[operation.type]} report`;
   const sections = await Promise.all([
-    renderMasthead(title, `${formatTimestamp(operation.createdAt)} · Reference ${operation.id}`),
+    renderHeader(title, `${formatTimestamp(operation.createdAt)} · Reference ${operation.id}`),
     renderPhotoSection(description.photos, readImage),
     ...listAllBlocks(description).map(block => renderBlock(block, readImage)),
   ]);

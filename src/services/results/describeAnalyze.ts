@@ -1,6 +1,6 @@
 import type { Schemas } from '../../types/api';
 import { formatCount } from '../../utils/formatCount';
-import { formatPercentage } from './formatFigures';
+import { formatPercentage } from './formatMetrics';
 import type { FaceAnnotation, FaceMesh, MeshStyle } from '../overlays/types';
 import { createNotes, getSkippedFacesNote } from './resultBlocks';
 import { createFaceCrop, createFullWidthPhoto } from './resultPhotos';
@@ -84,7 +84,7 @@ export function describeAnalyze(
 
   return {
     outcome: isGroup ? `${expression}, ${formatCount(faces.length - 1, 'more face')}` : expression,
-    figure: formatPercentage(faces[0]?.confidence ?? 0),
+    confidenceLabel: formatPercentage(faces[0]?.confidence ?? 0),
     isPositive: true,
     photos: [photo],
     faceSections: isGroup ? faces.map(createSection) : undefined,

@@ -1,5 +1,5 @@
 import type { Schemas } from '../../types/api';
-import { formatMatchConfidence, formatPercentage } from './formatFigures';
+import { formatMatchConfidence, formatPercentage } from './formatMetrics';
 import { createIdentityBlock, createNotes, getLargestFaceNote, isolateName } from './resultBlocks';
 import { createFaceCrop, createFullWidthPhoto } from './resultPhotos';
 import type { DescriptionContext, ResultDescription } from './types';
@@ -35,7 +35,7 @@ export function describeLiveness(
   const { box, identity, subScores, challengePassed } = result;
   const isLive = result.verdict === 'live';
   const verdict = isLive ? 'Live' : 'Spoof';
-  const figure = formatPercentage(result.confidence);
+  const confidenceLabel = formatPercentage(result.confidence);
   const photo = createFullWidthPhoto(imageRefs[0], result.imageSize, [
     { box, outline: 'brackets' },
   ]);
@@ -45,14 +45,14 @@ export function describeLiveness(
       identity?.name === undefined
         ? verdict
         : `${verdict}: ${isolateName(identity.name)} (${formatMatchConfidence(identity.confidence)} match)`,
-    figure,
+    confidenceLabel,
     isPositive: isLive,
     photos: [photo],
     blocks: [
-      { kind: 'verdict', label: verdict, confidence: figure, isPositive: isLive },
+      { kind: 'verdict', label: verdict, confidence: confidenceLabel, isPositive: isLive },
       ...(identity ? [createIdentityBlock(identity, createFaceCrop(photo, box), thresholds)] : []),
       {
-        kind: 'figure',
+        kind: 'metric',
         label: `Security score (live at ${thresholds.minLivenessScore} or more)`,
         value: `${result.score} / 100`,
       },
@@ -64,7 +64,7 @@ export function describeLiveness(
           fraction: subScores[key] / 100,
         })),
       },
-      { kind: 'figure', label: 'Head turn', value: getHeadTurnLabel(challengePassed) },
+      { kind: 'metric', label: 'Head turn', value: getHeadTurnLabel(challengePassed) },
       ...createNotes(
         result.confidence < MIN_DECISIVE_CONFIDENCE && LOW_CONFIDENCE_NOTE,
         !isLive && getSpoofAdvice(challengePassed),

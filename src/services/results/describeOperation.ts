@@ -26,7 +26,7 @@ function describeIncomplete({
   resultJson: { imageIndex },
 }: Schemas['IncompleteOperation']): ResultDescription {
   const isPending = status === 'pending';
-  const figure = isPending ? 'Pending' : 'Failed';
+  const confidenceLabel = isPending ? 'Pending' : 'Failed';
   const { title, advice } = isPending ? PENDING_MESSAGE : getErrorMessage({ errorCode });
   const message =
     imageIndex === undefined
@@ -34,12 +34,12 @@ function describeIncomplete({
       : `The ${VERIFY_PHOTO_NAMES[imageIndex]} couldn’t be used. ${advice}`;
   return {
     outcome: title,
-    figure,
+    confidenceLabel,
     isPositive: false,
     photos: [],
     blocks: [
       { kind: 'status', title, message, isPending },
-      { kind: 'figure', label: 'Status', value: figure },
+      { kind: 'metric', label: 'Status', value: confidenceLabel },
     ],
   };
 }
@@ -70,7 +70,9 @@ export function describeOperation(
 /** The outcome as a screen reader says it. */
 export function formatSpokenOutcome(
   { status }: Operation,
-  { outcome, figure }: ResultDescription,
+  { outcome, confidenceLabel }: ResultDescription,
 ): string {
-  return status === 'done' ? `${outcome}, ${figure} confidence` : `${outcome}, ${figure}`;
+  return status === 'done'
+    ? `${outcome}, ${confidenceLabel} confidence`
+    : `${outcome}, ${confidenceLabel}`;
 }

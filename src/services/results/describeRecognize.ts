@@ -1,5 +1,5 @@
 import type { Schemas } from '../../types/api';
-import { formatMatchConfidence } from './formatFigures';
+import { formatMatchConfidence } from './formatMetrics';
 import type { FaceAnnotation } from '../overlays/types';
 import {
   createIdentityBlock,
@@ -72,7 +72,7 @@ export function describeRecognize(
 
   return {
     outcome: formatOutcome(matches, faces.length),
-    figure: formatMatchConfidence(Math.max(...faces.map(face => face.confidence))),
+    confidenceLabel: formatMatchConfidence(Math.max(...faces.map(face => face.confidence))),
     isPositive: matches.length > 0,
     photos: [photo],
     blocks: [

@@ -1,5 +1,5 @@
 import type { Schemas } from '../../types/api';
-import { formatDistance, formatMatchConfidence } from './formatFigures';
+import { formatDistance, formatMatchConfidence } from './formatMetrics';
 import { createNotes, getLargestFaceNote, MATCH_RULE_NOTE } from './resultBlocks';
 import { createEnrolledThumbnail } from './resultPhotos';
 import type { DescriptionContext, FaceBlock, ResultDescription } from './types';
@@ -28,13 +28,13 @@ export function describeVerify(
   { imageRefs, thresholds }: DescriptionContext,
 ): ResultDescription {
   const label = isMatch ? 'Match' : 'No match';
-  const figure = formatMatchConfidence(confidence);
+  const confidenceLabel = formatMatchConfidence(confidence);
   const personName = faces[1]?.name;
   const limit = thresholds.maxMatchDistance;
 
   return {
     outcome: personName === undefined ? label : `${label} with ${personName}`,
-    figure,
+    confidenceLabel,
     isPositive: isMatch,
     photos: faces.map(({ box, imageSize, enrolledImageRef }, index) => ({
       imageRef: enrolledImageRef ?? imageRefs[index],
@@ -45,8 +45,8 @@ export function describeVerify(
       faces: [{ box, outline: isMatch ? 'brackets' : 'dashed' }],
     })),
     blocks: [
-      { kind: 'verdict', label, confidence: figure, isPositive: isMatch },
-      { kind: 'figure', label: 'Distance', value: formatDistance(distance, thresholds) },
+      { kind: 'verdict', label, confidence: confidenceLabel, isPositive: isMatch },
+      { kind: 'metric', label: 'Distance', value: formatDistance(distance, thresholds) },
       {
         kind: 'scale',
         fraction: Math.min(distance / (2 * limit), 1),

@@ -1,5 +1,5 @@
 import type { Schemas } from '../../types/api';
-import { formatEar, formatPercentage, getEyeStateLabel } from './formatFigures';
+import { formatEar, formatPercentage, getEyeStateLabel } from './formatMetrics';
 import { createNotes, getLargestFaceNote } from './resultBlocks';
 import { createFullWidthPhoto } from './resultPhotos';
 import type { DescriptionContext, ResultDescription } from './types';
@@ -12,7 +12,7 @@ export function describeWink(
 ): ResultDescription {
   const { box, confirmed, imageSize } = result;
   const outcome = confirmed ? WINK_LABELS[result.eye] : 'No wink';
-  const figure = formatPercentage(result.confidence);
+  const confidenceLabel = formatPercentage(result.confidence);
   const createEstimate = (label: string, ear: number) => ({
     label,
     value: formatEar(ear, thresholds),
@@ -21,12 +21,12 @@ export function describeWink(
 
   return {
     outcome,
-    figure,
+    confidenceLabel,
     isPositive: confirmed,
     photos: [createFullWidthPhoto(imageRefs[0], imageSize, [{ box, outline: 'brackets' }])],
     blocks: [
-      { kind: 'verdict', label: outcome, confidence: figure, isPositive: confirmed },
-      { kind: 'figure', label: 'Server check', value: confirmed ? 'Confirmed' : 'Not confirmed' },
+      { kind: 'verdict', label: outcome, confidence: confidenceLabel, isPositive: confirmed },
+      { kind: 'metric', label: 'Server check', value: confirmed ? 'Confirmed' : 'Not confirmed' },
       {
         kind: 'estimates',
         estimates: [

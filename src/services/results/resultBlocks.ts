@@ -1,5 +1,5 @@
 import type { Schemas, Thresholds } from '../../types/api';
-import { formatDistance, formatMatchConfidence, MIN_MATCH_CONFIDENCE } from './formatFigures';
+import { formatDistance, formatMatchConfidence, MIN_MATCH_CONFIDENCE } from './formatMetrics';
 import { createEnrolledThumbnail } from './resultPhotos';
 import type { FaceBlock, ResultBlock, ResultDescription, ResultPhoto } from './types';
 
@@ -8,7 +8,7 @@ export const MATCH_RULE_NOTE = `Faces match at ${MIN_MATCH_CONFIDENCE}% confiden
 
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\u202b\u202e\ufb1d-\ufdff\ufe70-\ufefc]/;
 
-/** Keeps a right-to-left name from reordering the words and figures around it. */
+/** Keeps a right-to-left name from reordering the words and numbers around it. */
 export function isolateName(name = ''): string {
   return RIGHT_TO_LEFT_PATTERN.test(name) ? `\u2068${name}\u2069` : name;
 }

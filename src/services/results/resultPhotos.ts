@@ -1,5 +1,5 @@
 import type { Box, ImageSize } from '../../types/api';
-import { clamp } from '../overlays/boxGeometry';
+import { clampValue } from '../../utils/clampValue';
 import type { FaceAnnotation } from '../overlays/types';
 import type { ResultPhoto } from './types';
 
@@ -22,7 +22,11 @@ export function createFullWidthPhoto(
   imageSize: ImageSize,
   faces: FaceAnnotation[],
 ): ResultPhoto {
-  const aspectRatio = clamp(imageSize.width / imageSize.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
+  const aspectRatio = clampValue(
+    imageSize.width / imageSize.height,
+    MIN_ASPECT_RATIO,
+    MAX_ASPECT_RATIO,
+  );
   const frameSize = { width: FRAME_WIDTH, height: FRAME_WIDTH / aspectRatio };
   return { imageRef, variant: 'full', imageSize, frameSize, faces };
 }

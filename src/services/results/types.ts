@@ -59,7 +59,7 @@ export type ResultBlock =
   | BarsBlock
   | EstimatesBlock
   | FaceBlock
-  | { kind: 'figure'; label: string; value: string }
+  | { kind: 'metric'; label: string; value: string }
   | { kind: 'heading'; text: string }
   | { kind: 'note'; text: string };
 
@@ -73,7 +73,7 @@ export interface ResultDescription {
   /** The verdict in one line, with the matched names. */
   outcome: string;
   /** The confidence of `outcome`, or the status of an operation that has no result. */
-  figure: string;
+  confidenceLabel: string;
   isPositive: boolean;
   photos: ResultPhoto[];
   /** The screen shows the selected section, and exports show them all. They precede `blocks`. */

@@ -16,7 +16,7 @@ const INCOMPLETE_TURN_DELAY_MS = 1000;
 export type TurnThresholds = Pick<Thresholds, 'minTurnNoseOffset' | 'maxCenterNoseOffset'>;
 export type HeadPose = Side | 'center';
 
-export interface PoseSample {
+interface PoseSample {
   uri: string;
   capturedAt: number;
   /** `noseOffsetRatio` minus the frontal frame's; positive towards the subject's own left. */

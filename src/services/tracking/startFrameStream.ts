@@ -6,7 +6,7 @@ export const MIN_FRAME_INTERVAL_MS = 67;
 /** A capture can fail while the camera stops or takes a photo, so one failure is not an error. */
 const MAX_CONSECUTIVE_CAPTURE_FAILURES = 15;
 
-export interface FrameStreamOptions {
+interface FrameStreamOptions {
   captureFrame(): Promise<string>;
   trackFrame(uri: string, signal: AbortSignal): Promise<TrackedFrame>;
   deleteFile(uri: string): Promise<void>;

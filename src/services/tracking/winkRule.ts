@@ -8,7 +8,7 @@ export type EyeThresholds = Pick<Thresholds, 'maxClosedEar' | 'minOpenEar'>;
 export type EyeRatios = Pick<TrackedFace, 'earLeft' | 'earRight'>;
 export type EyeState = 'closed' | 'narrow' | 'open';
 
-export interface EyeSample {
+interface EyeSample {
   capturedAt: number;
   /** Null when the frame has no usable face or its request failed. */
   ratios: EyeRatios | null;

@@ -15,7 +15,7 @@ const NO_WINK_HINT_DELAY_MS = 10_000;
 
 export type WinkHint = FramingProblem | 'slowConnection' | 'noWink';
 
-export interface WinkSession {
+interface WinkSession {
   rule: WinkRuleState;
   frameRate: FrameRate;
   firstFaceAt: number | null;

@@ -3,7 +3,7 @@ import { buildRecognizeOperation } from '../../factories';
 import { advanceTime, renderApp } from '../../renderApp';
 import { fillField, findButton, pressButtons } from '../../screenActions';
 
-async function renderWithCachedData() {
+async function renderAppWithCachedData() {
   const fakes = createFakes();
   fakes.account.addPerson({ name: 'Ana Test', faceCount: 1 });
   fakes.account.addOperation(buildRecognizeOperation());
@@ -29,7 +29,7 @@ const sessionEndings = {
 test.each(Object.entries(sessionEndings))(
   '%s returns to Sign-in with no account data on the phone',
   async (_name, endSession) => {
-    const app = await renderWithCachedData();
+    const app = await renderAppWithCachedData();
     await endSession(app);
     await advanceTime(1000);
 

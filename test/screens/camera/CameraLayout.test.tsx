@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { openScreen, pressButtons } from '../../screenActions';
 import { findPrompt, setAppState, streamFrames } from './support';
 
-function openWithDeniedCamera(screenName = 'Wink') {
+function openScreenWithDeniedCamera(screenName = 'Wink') {
   return openScreen([screenName], ({ device }) => {
     device.camera.permission = 'denied';
   });
@@ -19,7 +19,7 @@ test('the camera starts once the first permission request is granted', async () 
 });
 
 test.each(['Wink', 'Liveness'])('%s offers Settings and no gallery when denied', async name => {
-  const { device } = await openWithDeniedCamera(name);
+  const { device } = await openScreenWithDeniedCamera(name);
 
   await pressButtons('Open Settings');
 
@@ -28,7 +28,7 @@ test.each(['Wink', 'Liveness'])('%s offers Settings and no gallery when denied',
 });
 
 test('access granted in Settings starts the camera on return', async () => {
-  const { device } = await openWithDeniedCamera();
+  const { device } = await openScreenWithDeniedCamera();
   await findPrompt('Camera access is off');
 
   await setAppState('background');
@@ -39,7 +39,7 @@ test('access granted in Settings starts the camera on return', async () => {
 });
 
 test('returning to the app does not prompt for a denied permission again', async () => {
-  const { device } = await openWithDeniedCamera();
+  const { device } = await openScreenWithDeniedCamera();
   await findPrompt('Camera access is off');
   const requestSpy = jest.spyOn(device.platform.camera, 'requestPermission');
 

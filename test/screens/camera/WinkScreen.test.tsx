@@ -9,7 +9,7 @@ const WINK = buildTrackedFrame({ earLeft: 0.1 });
 const UNCONFIRMED_RESULT = { confirmed: false, earRight: 0.23, confidence: 64 };
 
 /** The subject winks in the second and third frames. */
-function openAndWink(arrangeApi?: (api: FakeApi) => void) {
+function simulateWink(arrangeApi?: (api: FakeApi) => void) {
   return openScreen(['Wink'], ({ api }) => {
     api.setResults('trackFace', OPEN, WINK, WINK, OPEN);
     arrangeApi?.(api);
@@ -32,7 +32,7 @@ test('an empty frame shows the no-face hint', async () => {
 });
 
 test('replies that take over 2 s are dropped, with the slow-connection hint', async () => {
-  const { api } = await openAndWink(fakeApi => fakeApi.setDelay('trackFace', 2100));
+  const { api } = await simulateWink(fakeApi => fakeApi.setDelay('trackFace', 2100));
 
   await streamFrames(3000);
 
@@ -41,7 +41,7 @@ test('replies that take over 2 s are dropped, with the slow-connection hint', as
 });
 
 test('the frame that triggered the rule is sent for confirmation', async () => {
-  const { api } = await openAndWink();
+  const { api } = await simulateWink();
 
   await findPrompt('Confirmed');
 
@@ -51,13 +51,13 @@ test('the frame that triggered the rule is sent for confirmation', async () => {
 });
 
 test('a confirmed wink opens the Result', async () => {
-  await openAndWink();
+  await simulateWink();
 
   expect(await findResultScreen()).toBeOnTheScreen();
 });
 
 test('no frame is left on the phone after a confirmed wink', async () => {
-  const { device } = await openAndWink();
+  const { device } = await simulateWink();
 
   await findResultScreen();
 
@@ -65,7 +65,7 @@ test('no frame is left on the phone after a confirmed wink', async () => {
 });
 
 test('a wink that the server rejects shows Not confirmed with its confidence', async () => {
-  await openAndWink(api => api.setResults('confirmWink', UNCONFIRMED_RESULT));
+  await simulateWink(api => api.setResults('confirmWink', UNCONFIRMED_RESULT));
 
   await streamFrames(3000);
 
@@ -74,7 +74,7 @@ test('a wink that the server rejects shows Not confirmed with its confidence', a
 });
 
 test('Try again after Not confirmed captures a new wink', async () => {
-  const { api } = await openAndWink(fakeApi =>
+  const { api } = await simulateWink(fakeApi =>
     fakeApi.setResults('confirmWink', UNCONFIRMED_RESULT, { confirmed: true }),
   );
 
@@ -85,7 +85,7 @@ test('Try again after Not confirmed captures a new wink', async () => {
 });
 
 test('Retry after a timeout sends the same frame with the same idempotency key', async () => {
-  const { api } = await openAndWink(fakeApi => fakeApi.timeOutNext('confirmWink'));
+  const { api } = await simulateWink(fakeApi => fakeApi.timeOutNext('confirmWink'));
   await findPrompt('Server slow, retry');
 
   await pressButtons('Retry');
@@ -96,7 +96,7 @@ test('Retry after a timeout sends the same frame with the same idempotency key',
 });
 
 test('Try again after a refused frame returns to the camera', async () => {
-  await openAndWink(api => api.refuseNext('confirmWink', 'NO_FACE'));
+  await simulateWink(api => api.refuseNext('confirmWink', 'NO_FACE'));
   await findPrompt('No face found');
 
   await pressButtons('Try again');
@@ -105,7 +105,7 @@ test('Try again after a refused frame returns to the camera', async () => {
 });
 
 test('a confirmation that arrives after Close opens no Result', async () => {
-  await openAndWink(api => api.setDelay('confirmWink', 1000));
+  await simulateWink(api => api.setDelay('confirmWink', 1000));
   await findPrompt('Checking the wink');
 
   await pressButtons('Close');

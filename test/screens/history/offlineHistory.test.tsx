@@ -6,11 +6,11 @@ import {
   buildVerifyOperation,
 } from '../../factories';
 import { pressButtons, waitUntilSettled } from '../../screenActions';
-import { listRowOutcomes, openFirstRow, openHistory, restartOffline } from '../results/support';
+import { listRowOutcomes, openFirstRow, openHistory, restartAppOffline } from '../results/support';
 
 test('filters work on the cached entries after an offline restart', async () => {
   const { fakes } = await openHistory([buildVerifyOperation(), buildLivenessOperation()]);
-  await restartOffline(fakes);
+  await restartAppOffline(fakes);
 
   await pressButtons('Verify');
 
@@ -19,7 +19,7 @@ test('filters work on the cached entries after an offline restart', async () => 
 
 test('an offline history report says that it is partial', async () => {
   const { fakes, device } = await openHistory([buildVerifyOperation()]);
-  await restartOffline(fakes);
+  await restartAppOffline(fakes);
 
   await pressButtons('Export PDF');
 
@@ -28,7 +28,7 @@ test('an offline history report says that it is partial', async () => {
 
 test('a recent analysis that was never opened exports its photo and mesh offline', async () => {
   const { fakes, device } = await openHistory([buildAnalyzeOperation()]);
-  await restartOffline(fakes);
+  await restartAppOffline(fakes);
   await openFirstRow();
 
   await pressButtons('Mesh', 'Export PDF');
@@ -36,13 +36,13 @@ test('a recent analysis that was never opened exports its photo and mesh offline
   expect(device.pdfRequests[0].html).toMatch(/<img[^]*fill="rgb/);
 });
 
-test('a result older than the newest 50 exports its figures without the photo', async () => {
+test('a result older than the newest 50 exports its metrics without the photo', async () => {
   const operations = [
     buildLivenessOperation(),
     ...Array.from({ length: 50 }, () => buildFailedOperation()),
   ];
   const { fakes, device } = await openHistory(operations);
-  await restartOffline(fakes);
+  await restartAppOffline(fakes);
   await pressButtons('Liveness');
   await openFirstRow();
 
@@ -54,7 +54,7 @@ test('a result older than the newest 50 exports its figures without the photo', 
 
 test('the list refreshes itself when the connection returns', async () => {
   const { fakes, account, device } = await openHistory([buildVerifyOperation()]);
-  await restartOffline(fakes);
+  await restartAppOffline(fakes);
   account.addOperation(buildLivenessOperation());
 
   device.setOnline(true);

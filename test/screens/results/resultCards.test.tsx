@@ -16,7 +16,7 @@ import { advanceTime } from '../../renderApp';
 import { findButton, pressButtons } from '../../screenActions';
 import { buildEnrolledMatch, openFirstRow, openHistory, openResult } from './support';
 
-test('a near miss shows figures on the No match side of the threshold', async () => {
+test('a distance just over the threshold shows values on the No match side', async () => {
   await openResult(buildVerifyOperation({ distance: 0.4004 }));
 
   expect(screen.getByLabelText('No match, 49% confidence')).toBeOnTheScreen();

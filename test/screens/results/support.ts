@@ -44,7 +44,7 @@ export async function openResult(operation: Operation, fakes = createFakes()) {
   return app;
 }
 
-export async function restartOffline(fakes: Fakes) {
+export async function restartAppOffline(fakes: Fakes) {
   fakes.device.setOnline(false);
   return openHistory([], fakes);
 }

@@ -56,8 +56,8 @@ test.each([
   ['No wink', '91%', buildWinkOperation({ confirmed: false })],
   ['Face too small', 'Failed', buildFailedOperation({ errorCode: 'FACE_TOO_SMALL' })],
   ['Still running', 'Pending', buildFailedOperation({ status: 'pending', errorCode: undefined })],
-])('an operation is summarised as "%s" with "%s"', (outcome, figure, operation) => {
-  expect(describeOperation(operation, { thresholds })).toMatchObject({ outcome, figure });
+])('an operation is summarised as "%s" with "%s"', (outcome, confidenceLabel, operation) => {
+  expect(describeOperation(operation, { thresholds })).toMatchObject({ outcome, confidenceLabel });
 });
 
 test('a verification against a person shows their enrolled photo second', () => {

@@ -2,7 +2,7 @@ import {
   formatDistance,
   formatEar,
   formatMatchConfidence,
-} from '../../../src/services/results/formatFigures';
+} from '../../../src/services/results/formatMetrics';
 import { buildAccount } from '../../factories';
 
 const { thresholds } = buildAccount();

@@ -10,11 +10,11 @@ const EYE_STATE_LABELS: Record<EyeState, string> = {
   open: 'Open',
 };
 
-/** Rounds `value` to the nearest figure that `classify` puts in the same class as `value`. */
+/** Rounds `value` to the nearest number that `classify` puts in the same class as `value`. */
 function formatInClass(
   value: number,
   fractionDigits: number,
-  classify: (figure: number) => unknown,
+  classify: (candidate: number) => unknown,
 ): string {
   const nearest = Number(value.toFixed(fractionDigits));
   const step = classify(nearest) === classify(value) ? 0 : Math.sign(value - nearest);
@@ -26,11 +26,11 @@ export function formatPercentage(percentage: number): string {
 }
 
 export function formatMatchConfidence(confidence: number): string {
-  return `${formatInClass(confidence, 0, figure => figure >= MIN_MATCH_CONFIDENCE)}%`;
+  return `${formatInClass(confidence, 0, candidate => candidate >= MIN_MATCH_CONFIDENCE)}%`;
 }
 
 export function formatDistance(distance: number, { maxMatchDistance }: Thresholds): string {
-  return formatInClass(distance, 2, figure => figure <= maxMatchDistance);
+  return formatInClass(distance, 2, candidate => candidate <= maxMatchDistance);
 }
 
 export function getEyeStateLabel(ear: number, thresholds: Thresholds): string {
@@ -38,5 +38,5 @@ export function getEyeStateLabel(ear: number, thresholds: Thresholds): string {
 }
 
 export function formatEar(ear: number, thresholds: Thresholds): string {
-  return formatInClass(ear, 2, figure => getEyeStateLabel(figure, thresholds));
+  return formatInClass(ear, 2, candidate => getEyeStateLabel(candidate, thresholds));
 }
