@@ -43,7 +43,7 @@ const ALIGNMENT_TEMPLATE = [
 ];
 
 /** The distance between two embeddings is this fraction of the distance between the raw outputs. */
-const DISTANCE_SCALE = 0.8;
+const DISTANCE_SCALE = 0.795;
 
 /** Returns the embedding of the face at `landmarks`. */
 export function embedFace(image: RgbImage, landmarks: Point[]): Promise<Float32Array> {

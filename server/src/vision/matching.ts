@@ -8,7 +8,7 @@ export const EMBEDDING_LENGTH = 512;
 export const MAX_MATCH_DISTANCE = 0.4;
 
 /** A new face farther than this from all of a person's faces is probably someone else. */
-export const MAX_SAME_PERSON_DISTANCE = 0.56;
+export const MAX_SAME_PERSON_DISTANCE = 0.54;
 
 const ZERO_CONFIDENCE_DISTANCE = 0.8;
 
