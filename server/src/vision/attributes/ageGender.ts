@@ -1,5 +1,5 @@
 import type { RgbImage } from '../decoding.js';
-import { createSquareCrop } from '../geometry.js';
+import { createSquareCrop, mirrorCrop } from '../geometry.js';
 import type { Mesh } from '../mesh.js';
 import { runModel } from '../models.js';
 import { sampleTensor, type TensorFormat } from '../sampling.js';
@@ -15,7 +15,7 @@ export interface AgeGenderOutputs {
   ageProbabilities: Float32Array;
   /** From age_gender, in years. */
   regressedAge: number;
-  /** From faceres and from age_gender. */
+  /** From faceres, then from age_gender on its standard, tight and wide crops. */
   maleLogits: number[];
 }
 
@@ -25,6 +25,8 @@ export interface AgeCalibration {
   confidenceModel: LinearModel;
 }
 
+const TIGHT_CROP_SCALE = 0.9;
+const WIDE_CROP_SCALE = 1.12;
 const FACERES_CROP_SCALE = 1.5;
 const FACERES_CROP_SHIFT_Y = -0.1;
 const FACERES_FORMAT: TensorFormat = {
@@ -51,11 +53,20 @@ export async function runAgeGenderModels(
     createSquareCrop(square),
     FACE_API_FORMAT,
   );
-  return {
-    ageProbabilities,
-    regressedAge: age[0],
-    maleLogits: [computeLogit(maleProbability[0]), genderLogits[0] - genderLogits[1]],
-  };
+  const maleLogits = [computeLogit(maleProbability[0]), getMaleLogit(genderLogits)];
+
+  // Other crop sizes improve gender but bias age, so their age output is unused.
+  const tightCrop = createSquareCrop(square, TIGHT_CROP_SCALE);
+  const wideCrop = mirrorCrop(createSquareCrop(square, WIDE_CROP_SCALE));
+  for (const crop of [tightCrop, wideCrop]) {
+    const outputs = await runModel('age_gender', sampleTensor(image, crop, FACE_API_FORMAT));
+    maleLogits.push(getMaleLogit(outputs.genderLogits));
+  }
+  return { ageProbabilities, regressedAge: age[0], maleLogits };
+}
+
+function getMaleLogit([maleScore, femaleScore]: Float32Array): number {
+  return maleScore - femaleScore;
 }
 
 export function estimateAge(
