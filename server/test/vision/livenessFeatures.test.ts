@@ -58,6 +58,17 @@ describe('extractColorFeatures', () => {
     expect(clippedRatio).toBeLessThan(highlightRatio);
   });
 
+  it('gives the same red chroma at half the exposure', () => {
+    const [, , , chroma] = extractColorFeatures({ luma, redChroma: createPlane(() => 24) });
+
+    const [, , , dimmedChroma] = extractColorFeatures({
+      luma: luma.map(value => value / 2),
+      redChroma: createPlane(() => 12),
+    });
+
+    expect(dimmedChroma).toBeCloseTo(chroma, 1);
+  });
+
   it('gives a monochrome face the same features as a pale one', () => {
     const paleFeatures = extractColorFeatures({ luma, redChroma: createPlane(() => 10) });
 
