@@ -55,7 +55,8 @@ function accumulateSamples(
 ): void {
   const planeSize = width * height;
   const redPlane = channelOrder === 'bgr' ? 2 * planeSize : 0;
-  const planeStep = channelOrder === 'bgr' ? -planeSize : planeSize;
+  const greenPlane = planeSize;
+  const bluePlane = 2 * planeSize - redPlane;
   const stepX = grid.xAxis.x / width;
   const stepY = grid.xAxis.y / width;
 
@@ -69,15 +70,31 @@ function accumulateSamples(
       const top = sourceY | 0;
       const weightX = sourceX - left;
       const weightY = sourceY - top;
-      const rightOffset = left + 1 < imageWidth ? 3 : 0;
-      const belowOffset = top + 1 < imageHeight ? 3 * imageWidth : 0;
-      for (let channel = 0; channel < 3; channel++) {
-        const above = (top * imageWidth + left) * 3 + channel;
-        const below = above + belowOffset;
-        const upper = pixels[above] + (pixels[above + rightOffset] - pixels[above]) * weightX;
-        const lower = pixels[below] + (pixels[below + rightOffset] - pixels[below]) * weightX;
-        planes[redPlane + channel * planeStep + index] += upper + (lower - upper) * weightY;
-      }
+      const topLeft = (top * imageWidth + left) * 3;
+      const topRight = left + 1 < imageWidth ? topLeft + 3 : topLeft;
+      const rowOffset = top + 1 < imageHeight ? 3 * imageWidth : 0;
+      const bottomLeft = topLeft + rowOffset;
+      const bottomRight = topRight + rowOffset;
+      const bottomRightWeight = weightX * weightY;
+      const bottomLeftWeight = weightY - bottomRightWeight;
+      const topRightWeight = weightX - bottomRightWeight;
+      const topLeftWeight = 1 - weightY - topRightWeight;
+      // A loop over the three channels is markedly slower.
+      planes[redPlane + index] +=
+        pixels[topLeft] * topLeftWeight +
+        pixels[topRight] * topRightWeight +
+        pixels[bottomLeft] * bottomLeftWeight +
+        pixels[bottomRight] * bottomRightWeight;
+      planes[greenPlane + index] +=
+        pixels[topLeft + 1] * topLeftWeight +
+        pixels[topRight + 1] * topRightWeight +
+        pixels[bottomLeft + 1] * bottomLeftWeight +
+        pixels[bottomRight + 1] * bottomRightWeight;
+      planes[bluePlane + index] +=
+        pixels[topLeft + 2] * topLeftWeight +
+        pixels[topRight + 2] * topRightWeight +
+        pixels[bottomLeft + 2] * bottomLeftWeight +
+        pixels[bottomRight + 2] * bottomRightWeight;
     }
   }
 }

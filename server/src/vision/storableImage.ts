@@ -1,16 +1,34 @@
 import sharp from 'sharp';
 import type { RgbImage } from './decoding.js';
+import { stripJpegMetadata } from './jpegSegments.js';
 import type { StorableImage } from './types.js';
 
 const JPEG_QUALITY = 90;
 
-/** Returns the JPEG to store for the upload `bytes`, which `decodeImage` decoded to `image`. */
+/**
+ * Returns the JPEG to store for the upload `bytes`, which `decodeImage` decoded to `image`. An
+ * upright JPEG of the final size keeps its compressed data, which is lossless and faster.
+ */
 export async function createStorableImage(
-  _bytes: Uint8Array,
-  { pixels, width, height }: RgbImage,
+  bytes: Uint8Array,
+  image: RgbImage,
 ): Promise<StorableImage> {
-  const jpeg = await sharp(pixels, { raw: { width, height, channels: 3 } })
+  const {
+    format,
+    width,
+    height,
+    orientation = 1,
+  } = await sharp(bytes, { failOn: 'error' }).metadata();
+  const isReusable =
+    format === 'jpeg' && orientation === 1 && width === image.width && height === image.height;
+  const strippedJpeg = isReusable ? stripJpegMetadata(bytes) : null;
+  const jpeg = strippedJpeg ?? (await encodeJpeg(image));
+  return { jpeg, width: image.width, height: image.height };
+}
+
+function encodeJpeg({ pixels, width, height }: RgbImage): Promise<Buffer> {
+  // Optimised Huffman tables would double the encoding time.
+  return sharp(pixels, { raw: { width, height, channels: 3 } })
     .jpeg({ quality: JPEG_QUALITY, optimizeCoding: false })
     .toBuffer();
-  return { jpeg, width, height };
 }

@@ -11,17 +11,43 @@ async function getStoredJpeg(upload: Buffer) {
 }
 
 describe('the stored image', () => {
-  it('has no EXIF, XMP or colour profile', async () => {
+  it('has no EXIF or XMP', async () => {
     const upload = await sharp(photo)
       .withExif({ IFD0: { ImageDescription: PRIVATE_TEXT } })
       .withXmp(`<x:xmpmeta xmlns:x="adobe:ns:meta/">${PRIVATE_TEXT}</x:xmpmeta>`)
-      .withIccProfile('p3')
       .toBuffer();
     expect(upload.includes(PRIVATE_TEXT)).toBe(true);
 
-    const { exif, xmp, icc } = await sharp(await getStoredJpeg(upload)).metadata();
+    const { exif, xmp } = await sharp(await getStoredJpeg(upload)).metadata();
 
-    expect({ exif, xmp, icc }).toEqual({});
+    expect({ exif, xmp }).toEqual({});
+  });
+
+  it('has no colour profile', async () => {
+    const upload = await sharp(photo).withIccProfile('p3').toBuffer();
+
+    expect((await sharp(await getStoredJpeg(upload)).metadata()).hasProfile).toBe(false);
+  });
+
+  it.each([false, true])('keeps the pixels of a JPEG with progressive: %s', async progressive => {
+    const upload = await sharp(photo).jpeg({ progressive }).toBuffer();
+
+    const storedPixels = await sharp(await getStoredJpeg(upload))
+      .raw()
+      .toBuffer();
+
+    expect(storedPixels.equals(await sharp(upload).raw().toBuffer())).toBe(true);
+  });
+
+  it('has no bytes from between the segments', async () => {
+    const offset = photo.indexOf(Buffer.from([0xff, 0xc0]));
+    const upload = Buffer.concat([
+      photo.subarray(0, offset),
+      Buffer.from(PRIVATE_TEXT),
+      photo.subarray(offset),
+    ]);
+
+    expect((await getStoredJpeg(upload)).includes(PRIVATE_TEXT)).toBe(false);
   });
 
   it('has no comment segment', async () => {
