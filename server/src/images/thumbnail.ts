@@ -23,7 +23,7 @@ export function calculateThumbnailRegion({ width, height }: ImageSize, faceBox: 
 }
 
 export function createThumbnail(jpeg: Buffer, imageSize: ImageSize, faceBox: Box): Promise<Buffer> {
-  return sharp(jpeg)
+  return sharp(jpeg, { failOn: 'error' })
     .extract(calculateThumbnailRegion(imageSize, faceBox))
     .resize(THUMBNAIL_SIZE, THUMBNAIL_SIZE)
     .jpeg()

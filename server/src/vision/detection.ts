@@ -50,16 +50,18 @@ export async function detectFaces(
     return mergeFaces(standardFaces);
 
   let bestFaces = filterUpright(standardFaces, STANDARD_VIEW);
-  let bestScore = Math.max(getBestScore(bestFaces), PROBABLE_DETECTOR_SCORE);
+  let bestEvidence = getBestEvidence(bestFaces);
   for (const view of [CLOSE_UP_VIEW, ...ROTATED_VIEWS]) {
     const faces = await detectInView(image, view, options);
     const combinedFaces = [...faces, ...filterUpright(standardFaces, view)];
     if (hasCertainFace(faces, view)) return mergeFaces(combinedFaces);
-    const score = getBestScore(filterUpright(faces, view));
-    if (score > bestScore) {
+    const uprightFaces = filterUpright(faces, view);
+    const evidence = getBestEvidence(uprightFaces.filter(isProbableFace));
+    if (evidence > bestEvidence) {
       bestFaces = combinedFaces;
-      bestScore = score;
+      bestEvidence = evidence;
     }
+    if (view.angle === Math.PI && isOrientationAmbiguous(bestFaces, uprightFaces)) return [];
   }
   if (bestFaces.length > 0) return mergeFaces(bestFaces);
 
@@ -108,8 +110,20 @@ function filterUpright(faces: DetectedFace[], view: DetectorView): DetectedFace[
   return faces.filter(({ square }) => Math.cos(square.angle - view.angle) >= Math.cos(MAX_ROLL));
 }
 
-function getBestScore(faces: DetectedFace[]): number {
-  return Math.max(0, ...faces.map(({ detectorScore }) => detectorScore));
+/** True when `faces` are all weak and a face of the inverted view has a better mesh than each. */
+function isOrientationAmbiguous(faces: DetectedFace[], invertedFaces: DetectedFace[]): boolean {
+  return invertedFaces.some(({ probability }) =>
+    faces.every(face => !isProbableFace(face) && face.probability < probability),
+  );
+}
+
+function isProbableFace({ detectorScore }: DetectedFace): boolean {
+  return detectorScore >= PROBABLE_DETECTOR_SCORE;
+}
+
+/** Combines both models, because the detector alone can prefer a misplaced box. */
+function getBestEvidence(faces: DetectedFace[]): number {
+  return Math.max(0, ...faces.map(face => face.detectorScore * -Math.log1p(-face.probability)));
 }
 
 /** Keeps the earliest detection of each face, and sorts the largest first. */
