@@ -46,7 +46,9 @@ export function decideRecognition(
 
   for (const [faceIndex, comparison] of comparisons.entries()) {
     const nearest = comparison.findNearestFace();
-    const alternative = comparison.findNearestFace(personId => personId !== nearest?.personId);
+    const alternative = isMatch(nearest)
+      ? comparison.findNearestFace(personId => personId !== nearest.personId)
+      : undefined;
     faces.push({
       box: input.faces[faceIndex].box,
       ...describeIdentity(nearest),
