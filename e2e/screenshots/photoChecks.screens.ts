@@ -64,6 +64,11 @@ test('Verify states', async ({ page }) => {
   await addGalleryPhoto(page, await createSubjectPhoto(), 'Replace first photo');
   await setOnline(page, false);
   await captureScreen(page, 'verify-offline');
+
+  await setOnline(page, true);
+  await getButton(page, 'Compare').click();
+  await expect(getButton(page, 'Export PNG')).toBeVisible();
+  await captureScreen(page, 'result-verify-person');
 });
 
 test('Recognize and Analyze states', async ({ page }) => {

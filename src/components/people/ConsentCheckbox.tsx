@@ -29,7 +29,11 @@ export function ConsentCheckbox({
       style={[cardStyles.card, styles.row]}
     >
       <View aria-hidden style={styles.frame}>
-        <Checkbox value={isChecked} color={colors.surface} style={styles.checkbox} />
+        <Checkbox
+          value={isChecked}
+          color={colors.surface}
+          style={[styles.checkbox, !isChecked && styles.unchecked]}
+        />
       </View>
       <AppText variant="detail" style={styles.statement}>
         {statement}
@@ -49,5 +53,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   checkbox: { width: spacing.xl, height: spacing.xl },
+  unchecked: { opacity: 0 },
   statement: { flex: 1 },
 });
