@@ -96,7 +96,7 @@ async function renderFace(block: FaceBlock, readImage: ReadImage): Promise<Repor
   const content = markup`
     <div class="row face ${isAlternative && 'alternative'}">
       ${ordinal && markup`<b style="width:15pt">${ordinal}</b>`}
-      ${(enrolledPhoto || confidence) && markup`<div class="photo">${enrolledPhoto}</div>`}
+      ${(enrolledPhoto || confidence) && markup`<div class="photo title muted">${enrolledPhoto || '?'}</div>`}
       <div class="grow"><b><bdi>${title}</bdi></b><div class="muted">${subtitle}</div></div>
       ${confidence && markup`<div class="end"><b>${confidence}</b><div class="muted">confidence</div></div>`}
     </div>`;
