@@ -87,11 +87,12 @@ function createViewCrop(image: RgbImage, { imageSize, angle, margin }: DetectorV
   return { crop: { origin, xAxis, yAxis }, width, height, scale };
 }
 
-/** Non-maximum suppression: drops each item whose box overlaps that of an earlier kept item. */
+/** Non-maximum suppression: drops each item whose box overlaps that of an earlier retained item. */
 export function suppressOverlaps<Item extends { box: Box }>(items: Item[]): Item[] {
-  const kept: Item[] = [];
+  const retainedItems: Item[] = [];
   for (const item of items) {
-    if (kept.every(({ box }) => calculateOverlap(box, item.box) <= MAX_OVERLAP)) kept.push(item);
+    if (retainedItems.every(({ box }) => calculateOverlap(box, item.box) <= MAX_OVERLAP))
+      retainedItems.push(item);
   }
-  return kept;
+  return retainedItems;
 }

@@ -20,7 +20,7 @@ export interface RotatedSquare {
   angle: number;
 }
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
@@ -54,10 +54,10 @@ export function getBoxCenter({ x, y, w, h }: Box): Point {
 
 /** Returns the part of `box` that is inside the image, in whole pixels. */
 export function clampBox(box: Box, { width, height }: ImageSize): Box {
-  const x = Math.round(clamp(box.x, 0, width));
-  const y = Math.round(clamp(box.y, 0, height));
-  const right = Math.round(clamp(box.x + box.w, 0, width));
-  const bottom = Math.round(clamp(box.y + box.h, 0, height));
+  const x = Math.round(clampValue(box.x, 0, width));
+  const y = Math.round(clampValue(box.y, 0, height));
+  const right = Math.round(clampValue(box.x + box.w, 0, width));
+  const bottom = Math.round(clampValue(box.y + box.h, 0, height));
   return { x, y, w: right - x, h: bottom - y };
 }
 

@@ -1,4 +1,4 @@
-import { clamp } from './geometry.js';
+import { clampValue } from './geometry.js';
 
 /** Identifies the model, alignment and calibration. Only embeddings of one version are comparable. */
 export const EMBEDDING_VERSION = 1;
@@ -16,10 +16,10 @@ const ZERO_CONFIDENCE_DISTANCE = 0.8;
 export function calculateDistance(first: Float32Array, second: Float32Array): number {
   let dotProduct = 0;
   for (let index = 0; index < first.length; index++) dotProduct += first[index] * second[index];
-  return clamp(1 - dotProduct, 0, 2);
+  return clampValue(1 - dotProduct, 0, 2);
 }
 
 /** Returns a confidence from 0 to 100. */
 export function calculateMatchConfidence(distance: number): number {
-  return clamp((1 - distance / ZERO_CONFIDENCE_DISTANCE) * 100, 0, 100);
+  return clampValue((1 - distance / ZERO_CONFIDENCE_DISTANCE) * 100, 0, 100);
 }

@@ -1,5 +1,5 @@
 import type { RgbImage } from './decoding.js';
-import { clamp, mapCropToImage, type Crop } from './geometry.js';
+import { clampValue, mapCropToImage, type Crop } from './geometry.js';
 import type { Tensor } from './models.js';
 
 /** A model's input format. Each value is (pixel − mean) × scale, with pixels from 0 to 255. */
@@ -21,7 +21,7 @@ export function sampleTensor(image: RgbImage, crop: Crop, format: TensorFormat):
   const { width, height, channelOrder, mean, scale, antialias } = format;
   const planeSize = width * height;
   const reduction = Math.hypot(crop.xAxis.x, crop.xAxis.y) / width;
-  const samplesPerAxis = antialias ? clamp(Math.round(reduction), 1, MAX_SAMPLES_PER_AXIS) : 1;
+  const samplesPerAxis = antialias ? clampValue(Math.round(reduction), 1, MAX_SAMPLES_PER_AXIS) : 1;
 
   const planes = new Float32Array(3 * planeSize);
   for (let row = 0; row < samplesPerAxis; row++) {

@@ -1,4 +1,4 @@
-import { clamp } from '../geometry.js';
+import { clampValue } from '../geometry.js';
 import { calculateMean } from '../quality.js';
 import type { Patch } from './patches.js';
 
@@ -23,7 +23,7 @@ export function extractColorFeatures({ luma, redChroma }: Patch): number[] {
     Math.log(calculateHighlightRatio(luma)),
     calculateMean(lumaScores.map(value => value ** 3)),
     calculateMean(lumaScores.map((value, index) => value * chromaScores[index])),
-    clamp(calculateMean(redChroma) * exposureGain, MIN_RED_CHROMA, MAX_RED_CHROMA),
+    clampValue(calculateMean(redChroma) * exposureGain, MIN_RED_CHROMA, MAX_RED_CHROMA),
   ];
 }
 

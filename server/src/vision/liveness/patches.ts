@@ -1,5 +1,5 @@
 import type { RgbImage } from '../decoding.js';
-import { clamp, createBoxCrop, getBoxCenter, type Crop } from '../geometry.js';
+import { clampValue, createBoxCrop, getBoxCenter, type Crop } from '../geometry.js';
 import { sampleTensor } from '../sampling.js';
 import type { Box, ImageSize } from '../types.js';
 
@@ -35,7 +35,7 @@ export function createContextCrop(image: ImageSize, box: Box, scale: number): Cr
   const center = getBoxCenter(box);
   const w = Math.min(box.w * scale, image.width);
   const h = Math.min(box.h * scale, image.height);
-  const x = clamp(center.x - w / 2, 0, image.width - w);
-  const y = clamp(center.y - h / 2, 0, image.height - h);
+  const x = clampValue(center.x - w / 2, 0, image.width - w);
+  const y = clampValue(center.y - h / 2, 0, image.height - h);
   return createBoxCrop({ x, y, w, h });
 }
