@@ -22,8 +22,6 @@ export interface DetectionOptions {
 }
 
 const MIN_MESH_PROBABILITY = 0.999;
-/** Under this probability, a weak candidate is dropped without a second fit. */
-const MIN_COARSE_MESH_PROBABILITY = 0.2;
 /** A mesh that is fitted the wrong way up rarely reaches this probability. */
 const CERTAIN_MESH_PROBABILITY = 1 - 1e-6;
 const PROBABLE_DETECTOR_SCORE = 0.6;
@@ -89,13 +87,10 @@ async function confirmCandidate(
   { square, score }: Candidate,
   { minMeshProbability = MIN_MESH_PROBABILITY, skipFallbackPasses }: DetectionOptions,
 ): Promise<Mesh | null> {
-  const isProbable = score >= PROBABLE_DETECTOR_SCORE;
-  const coarseMesh = await fitMesh(image, square);
-  if (!isProbable && coarseMesh.probability < MIN_COARSE_MESH_PROBABILITY) return null;
-
   // The mesh's own square frames the face better than the detector's, so a second fit is closer.
+  const coarseMesh = await fitMesh(image, square);
   const mesh = await fitMesh(image, coarseMesh.square);
-  const confirmingMeshes = isProbable ? [coarseMesh, mesh] : [mesh];
+  const confirmingMeshes = score >= PROBABLE_DETECTOR_SCORE ? [coarseMesh, mesh] : [mesh];
   if (confirmingMeshes.every(({ probability }) => probability < minMeshProbability)) return null;
   if (skipFallbackPasses || mesh.probability >= CERTAIN_MESH_PROBABILITY) return mesh;
 
