@@ -50,17 +50,12 @@ export async function detectFaces(
     return mergeFaces(standardFaces);
 
   let bestFaces = filterUpright(standardFaces, STANDARD_VIEW);
-  let bestEvidence = getBestEvidence(bestFaces);
   for (const view of [CLOSE_UP_VIEW, ...ROTATED_VIEWS]) {
     const faces = await detectInView(image, view, options);
     const combinedFaces = [...faces, ...filterUpright(standardFaces, view)];
     if (hasCertainFace(faces, view)) return mergeFaces(combinedFaces);
     const uprightFaces = filterUpright(faces, view);
-    const evidence = getBestEvidence(uprightFaces.filter(isProbableFace));
-    if (evidence > bestEvidence) {
-      bestFaces = combinedFaces;
-      bestEvidence = evidence;
-    }
+    if (uprightFaces.some(face => isBetterFace(face, bestFaces))) bestFaces = combinedFaces;
     if (view.angle === Math.PI && isOrientationAmbiguous(bestFaces, uprightFaces)) return [];
   }
   if (bestFaces.length > 0) return mergeFaces(bestFaces);
@@ -121,9 +116,16 @@ function isProbableFace({ detectorScore }: DetectedFace): boolean {
   return detectorScore >= PROBABLE_DETECTOR_SCORE;
 }
 
-/** Combines both models, because the detector alone can prefer a misplaced box. */
-function getBestEvidence(faces: DetectedFace[]): number {
-  return Math.max(0, ...faces.map(face => face.detectorScore * -Math.log1p(-face.probability)));
+/** The mesh also counts, because the detector alone can prefer a misplaced box. */
+function isBetterFace(face: DetectedFace, otherFaces: DetectedFace[]): boolean {
+  const getEvidence = ({ detectorScore, probability }: DetectedFace) =>
+    detectorScore * -Math.log1p(-probability);
+  return (
+    isProbableFace(face) &&
+    otherFaces.every(
+      other => face.detectorScore > other.detectorScore || getEvidence(face) > getEvidence(other),
+    )
+  );
 }
 
 /** Keeps the earliest detection of each face, and sorts the largest first. */
