@@ -20,7 +20,8 @@ export function createRequestLogger(logger: Logger) {
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
-    serializers: { err: serializeError },
+    // Without a `req` serializer, pino-http stringifies the whole request and discards the text.
+    serializers: { err: serializeError, req: () => undefined },
     customSuccessObject: (request, response, { responseTime }: { responseTime: number }) =>
       describeRequest(request, response, responseTime),
     customErrorObject: (request, response, _error, { responseTime }: { responseTime: number }) =>
