@@ -9,8 +9,8 @@ import type { WorkerTasks } from './worker.js';
 // The extension is .ts under tsx and .js in the build.
 const WORKER_PATH = fileURLToPath(new URL(`worker${extname(import.meta.url)}`, import.meta.url));
 
-/** A worker that spends this long on one task is terminated and replaced. */
-const TASK_TIMEOUT_MS = 60_000;
+/** A worker that spends this long on one task is killed and replaced. */
+export const TASK_TIMEOUT_MS = 60_000;
 
 const TERMINATION_TIMEOUT_MS = 2000;
 
@@ -30,9 +30,6 @@ export class WorkerPool {
         execArgv: process.execArgv,
         // glibc's per-thread arenas would keep tens of megabytes of freed image buffers.
         env: { ...process.env, MALLOC_ARENA_MAX: '1' },
-        // A signal to the server's process group must not end the workers before requests drain.
-        // They exit when their IPC channel closes.
-        detached: true,
       },
     });
   }
@@ -48,11 +45,18 @@ export class WorkerPool {
     taskName: Name,
     ...parameters: Parameters<WorkerTasks[Name]>
   ): Promise<Awaited<ReturnType<WorkerTasks[Name]>>> {
+    // workerpool's own timeout sends SIGTERM, which the workers ignore.
+    let killTimer: NodeJS.Timeout | undefined;
+    const startKillTimer = (processId: number) => {
+      killTimer = setTimeout(() => process.kill(processId, 'SIGKILL'), TASK_TIMEOUT_MS);
+    };
     try {
-      return await this.pool.exec<WorkerTasks[Name]>(taskName, parameters).timeout(TASK_TIMEOUT_MS);
+      return await this.pool.exec<WorkerTasks[Name]>(taskName, parameters, { on: startKillTimer });
     } catch (error) {
       if (error instanceof workerpool.TerminateError) this.resumeQueue();
       throw isVisionError(error) ? new ApiError(error.errorCode, error.message) : error;
+    } finally {
+      clearTimeout(killTimer);
     }
   }
 

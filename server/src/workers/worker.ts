@@ -1,3 +1,4 @@
+import { constants, setPriority } from 'node:os';
 import { compare, hash } from 'bcryptjs';
 import workerpool from 'workerpool';
 import { analyzeFaces } from '../vision/attributes/analyzeFaces.js';
@@ -24,5 +25,24 @@ const tasks = {
 
 export type WorkerTasks = typeof tasks;
 
+/** Tells the pool which process has started the task, so that it can enforce the task timeout. */
+function addStartEvent(task: (...parameters: never[]) => unknown) {
+  return (...parameters: never[]) => {
+    workerpool.workerEmit(process.pid);
+    return task(...parameters);
+  };
+}
+
+// A signal to the server's process group must not end a worker before the requests drain. A worker
+// exits when the pool tells it to, or when its IPC channel closes.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
+
 await loadModels();
-workerpool.worker(tasks);
+
+// Workers occupy every core, and the main process must not wait for one. Linux's autogroup
+// scheduling compares priorities only within a session, so workers must not be detached.
+setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+
+workerpool.worker(
+  Object.fromEntries(Object.entries(tasks).map(([name, task]) => [name, addStartEvent(task)])),
+);

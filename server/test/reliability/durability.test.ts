@@ -62,6 +62,24 @@ describe('durability', () => {
     expect((await requests).map(response => response.status)).toEqual(Array(6).fill(200));
   });
 
+  it.for(['SIGINT', 'SIGTERM'])(
+    'finishes a request when %s also reaches the workers',
+    async signal => {
+      const { server, client } = await startSeededServer();
+      const [workerProcessId] = server.workerProcessIds;
+      process.kill(workerProcessId, 'SIGSTOP');
+      const request = recognizePhoto(client);
+      await waitForOperationCount(client, 1).finally(() => {
+        process.kill(workerProcessId, signal);
+        process.kill(workerProcessId, 'SIGCONT');
+      });
+
+      expect(await server.stop(signal)).toBe(0);
+
+      expect((await request).status).toBe(200);
+    },
+  );
+
   it('recovers from SIGKILL under load', async () => {
     const { dataDirectory, server, session, client } = await startSeededServer();
     const acknowledgedOperations = [];

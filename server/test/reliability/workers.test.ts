@@ -1,3 +1,4 @@
+import { constants, getPriority } from 'node:os';
 import { describe, expect, onTestFinished } from 'vitest';
 import { MAX_QUEUED_TASKS_PER_WORKER } from '../../src/workers/TaskQueue.js';
 import { expectError } from '../support/assertions.js';
@@ -23,6 +24,12 @@ async function suspendWorkers() {
 }
 
 describe('worker pool', () => {
+  it('runs the workers below normal scheduling priority', async () => {
+    for (const processId of await workers.getProcessIds()) {
+      expect(getPriority(processId)).toBe(constants.priority.PRIORITY_BELOW_NORMAL);
+    }
+  });
+
   it('gives parallel requests from two accounts their serial results', async ({ client }) => {
     const { client: otherClient } = await server.registerAccount();
     await client.enrollPerson('Ana', photos.subject);
