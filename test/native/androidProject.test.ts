@@ -53,6 +53,20 @@ test('a device transfer excludes the token database and the cached files', () =>
   );
 });
 
+test('Android 13 and later take no screenshot for the app switcher', () => {
+  expect(readProjectFile('android/app/src/main/java/app/likeness/MainActivity.kt')).toMatch(
+    /SDK_INT >= Build\.VERSION_CODES\.TIRAMISU\) \{\s+setRecentsScreenshotEnabled\(false\)/,
+  );
+});
+
+test('the picker makes no second copy of a photo when it looks up the original path', () => {
+  const pickerSource = readProjectFile(
+    'node_modules/react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java',
+  );
+  const [methodBody] = findCaptures(pickerSource, /String getOriginalFilePath\((.+?)return /gs);
+  expect(methodBody).not.toContain('getAppSpecificStorageUri');
+});
+
 test('the build type decides whether cleartext HTTP is allowed', () => {
   expect(manifest).toMatch(/android:usesCleartextTraffic="\$\{usesCleartextTraffic\}"/);
 });

@@ -23,6 +23,15 @@ test('the session token is excluded from backups', () => {
   expect(getBoolean('RCTAsyncStorageExcludeFromBackup')).toBe(true);
 });
 
+test.each([
+  ['sceneDidEnterBackground', 'addSubview(snapshotCoverView)'],
+  ['sceneWillEnterForeground', 'snapshotCoverView.removeFromSuperview()'],
+])("%s calls %s for the app switcher's snapshot", (methodName, expectedCall) => {
+  const sceneDelegate = readProjectFile('ios/Likeness/SceneDelegate.swift');
+  const methodPattern = new RegExp(`func ${methodName}(.+?)\\n  }`, 'gs');
+  expect(findCaptures(sceneDelegate, methodPattern)[0]).toContain(expectedCall);
+});
+
 test.each(['NSAllowsArbitraryLoads', 'NSAllowsLocalNetworking'])('%s is off by default', key => {
   expect(getBoolean(key)).toBe(false);
 });
