@@ -1,4 +1,6 @@
 import { useStackNavigation } from '../navigation/useStackNavigation';
+import { baseApi } from '../store/api/baseApi';
+import { useStoreDispatch } from '../store/hooks';
 import { showConfirmationToast } from '../utils/toasts';
 import { useDeferredAction } from './useDeferredAction';
 import { useDisclosure } from './useDisclosure';
@@ -12,6 +14,7 @@ interface DeletionOptions {
 /** Confirms the deletion of a screen's record, then leaves the screen. */
 export function useDeletionDialog({ deleteRecord, mutation, toastTitle }: DeletionOptions) {
   const navigation = useStackNavigation();
+  const dispatch = useStoreDispatch();
   const dialog = useDisclosure();
   const { closeAndDeferAction, runDeferredAction } = useDeferredAction(dialog.close);
 
@@ -31,10 +34,15 @@ export function useDeletionDialog({ deleteRecord, mutation, toastTitle }: Deleti
     }
   }
 
+  // A failed attempt can have been committed, so the screen's record is refetched.
+  function closeAndRefetchRecord() {
+    closeAndDeferAction(() => dispatch(baseApi.util.invalidateTags(['Person', 'Operation'])));
+  }
+
   const dialogProps = {
     confirmLabel: 'Delete',
     isOpen: dialog.isOpen,
-    onClose: dialog.close,
+    onClose: mutation.error ? closeAndRefetchRecord : dialog.close,
     onClosed: runDeferredAction,
     onConfirm: confirmDeletion,
     isLoading: mutation.isLoading,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { hasErrorCode } from '../services/api/apiError';
 import { useGetOperationQuery } from '../store/api/operationsApi';
 import { selectCachedOperation } from '../store/historySelectors';
@@ -15,8 +16,14 @@ export function useOperation(operationId: string) {
     { pollingInterval: cachedOperation?.status === 'pending' ? PENDING_POLL_INTERVAL_MS : 0 },
   );
 
+  // A deletion evicts the entry, but the screen's dialog has to stay mounted until it has closed.
+  const [lastCachedOperation, setLastCachedOperation] = useState(cachedOperation);
+  if (cachedOperation && cachedOperation !== lastCachedOperation) {
+    setLastCachedOperation(cachedOperation);
+  }
+
   return {
-    operation: hasErrorCode(error, 'NOT_FOUND') ? undefined : (currentData ?? cachedOperation),
+    operation: hasErrorCode(error, 'NOT_FOUND') ? undefined : (currentData ?? lastCachedOperation),
     error: isFetching ? undefined : error,
     refetch,
   };

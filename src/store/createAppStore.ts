@@ -10,7 +10,7 @@ import { baseApi } from './api/baseApi';
 import { createRootReducer } from './createRootReducer';
 import { addErasureListeners } from './listeners/addErasureListeners';
 import { addHistoryListeners } from './listeners/addHistoryListeners';
-import { deleteOrphanedFiles } from './sessionThunks';
+import { deleteOrphanedData } from './sessionThunks';
 import { sessionEnded } from './slices/sessionSlice';
 import type { StoreDispatch, StoreState } from './types';
 
@@ -48,7 +48,7 @@ export function createAppStore(platform: PlatformAdapters, baseUrl: string) {
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
   });
-  const persistor = persistStore(store, null, () => store.dispatch(deleteOrphanedFiles()));
+  const persistor = persistStore(store, null, () => store.dispatch(deleteOrphanedData()));
 
   return { store, persistor, services };
 }

@@ -23,6 +23,13 @@ export function selectListedOperations(state: StoreState): Operation[] {
     .flatMap(page => page.items);
 }
 
+/** The results of `getOperation` in memory. An open one can outlast its History page. */
+export function selectOperationDetails(state: StoreState): Operation[] {
+  return operationsApi.util
+    .selectCachedArgsForQuery(state, 'getOperation')
+    .flatMap(arg => operationsApi.endpoints.getOperation.select(arg)(state).data ?? []);
+}
+
 export function selectCachedOperation(
   state: StoreState,
   operationId: string,

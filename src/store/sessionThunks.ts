@@ -12,11 +12,13 @@ export function signOut(): StoreThunk<Promise<unknown>> {
   };
 }
 
-/** Deletes the files that an earlier run left when the system terminated it. */
-export function deleteOrphanedFiles(): StoreThunk<Promise<unknown>> {
-  return (_dispatch, getState, { imageCache, platform }) =>
-    Promise.allSettled([
-      platform.files.deleteAllTemporaryFiles(),
-      getState().session.current ? undefined : imageCache.deleteCacheRoot(),
-    ]);
+/** Deletes the data that an earlier run left when the system terminated it. */
+export function deleteOrphanedData(): StoreThunk<Promise<void>> {
+  return async (dispatch, getState, { platform }) => {
+    if (getState().session.current) {
+      await Promise.allSettled([platform.files.deleteAllTemporaryFiles()]);
+    } else {
+      dispatch(sessionEnded());
+    }
+  };
 }

@@ -1,3 +1,4 @@
+import { isRetryableError } from '../../services/api/apiError';
 import type { Account, Schemas } from '../../types/api';
 import { baseApi } from './baseApi';
 
@@ -17,12 +18,15 @@ export const accountApi = baseApi.injectEndpoints({
     }),
     getAccount: build.query<Account, void>({
       query: () => ({ url: '/account' }),
+      providesTags: ['Account'],
     }),
     updateAccount: build.mutation<Account, Pick<Account, 'winkEnabled'>>({
       query: data => ({ method: 'PATCH', url: '/account', data }),
     }),
     deleteAccount: build.mutation<unknown, { password: string }>({
       query: data => ({ method: 'DELETE', url: '/account', data }),
+      // If the server committed before the failure, the refetch gets a 401 and ends the session.
+      invalidatesTags: (_result, error) => (isRetryableError(error) ? ['Account'] : []),
     }),
   }),
 });

@@ -27,7 +27,7 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
     return { data: data ?? null };
   } catch (error) {
     const apiError = toApiError(error);
-    // A retry after a timeout finds the record gone, and the phone must still erase its copies.
+    // A retry after a timeout gets a 404 when the first attempt was committed.
     const isAlreadyDeleted = config.method === 'DELETE' && apiError.errorCode === 'NOT_FOUND';
     return isAlreadyDeleted ? { data: null } : { error: apiError };
   }
@@ -36,7 +36,7 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
 /** Each resource adds its endpoints with `injectEndpoints`. */
 export const baseApi = createApi({
   baseQuery: sendRequest,
-  tagTypes: ['People', 'Person', 'Stats', 'Operations', 'Operation'],
+  tagTypes: ['Account', 'People', 'Person', 'Stats', 'Operations', 'Operation'],
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });

@@ -48,7 +48,8 @@ export const operationsApi = baseApi.injectEndpoints({
     deleteOperation: build.mutation<unknown, { operationId: string }>({
       query: ({ operationId }) => ({ method: 'DELETE', url: `/operations/${operationId}` }),
       // A listener removes the entry from the loaded pages, so History keeps its scroll position.
-      invalidatesTags: ['Stats', OFFLINE_HISTORY_TAG],
+      // After an error the pages are refetched, since the operation can still exist.
+      invalidatesTags: (_result, error) => ['Stats', OFFLINE_HISTORY_TAG, error && 'Operations'],
     }),
   }),
 });

@@ -1,14 +1,15 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { hasErrorCode } from '../../services/api/apiError';
 import { accountApi } from '../api/accountApi';
 import { baseApi } from '../api/baseApi';
-import { operationsApi } from '../api/operationsApi';
-import { DELETED_PERSON_TAGS, peopleApi } from '../api/peopleApi';
+import { DELETED_PERSON_TAGS } from '../api/peopleApi';
+import {
+  isFaceDeletion,
+  isOperationDeletion,
+  isPersonDeletion,
+  isPersonNotFound,
+} from '../deletionMatchers';
 import { sessionEnded } from '../slices/sessionSlice';
 import type { StartListening } from '../types';
-
-const { deleteFace, deletePerson, getPerson } = peopleApi.endpoints;
-const { deleteOperation } = operationsApi.endpoints;
 
 /** Removes from the phone whatever a sign-out or a deletion on the server leaves behind. */
 export function addErasureListeners(startListening: StartListening): void {
@@ -28,35 +29,27 @@ export function addErasureListeners(startListening: StartListening): void {
   });
 
   startListening({
-    matcher: deleteFace.matchFulfilled,
+    matcher: isFaceDeletion,
     effect: ({ meta }, { extra }) =>
       extra.imageCache.deleteImages([meta.arg.originalArgs.imageRef]),
   });
 
   // Only the server knows which operation photos matched the person, so every image is deleted.
   startListening({
-    matcher: deletePerson.matchFulfilled,
+    matcher: isPersonDeletion,
     effect: (_action, { extra }) => extra.imageCache.deleteAllImages(),
   });
 
-  // The person was deleted on another phone.
   startListening({
-    matcher: getPerson.matchRejected,
-    effect: async ({ payload }, { dispatch, extra }) => {
-      if (hasErrorCode(payload, 'NOT_FOUND')) {
-        dispatch(baseApi.util.invalidateTags([...DELETED_PERSON_TAGS]));
-        await extra.imageCache.deleteAllImages();
-      }
+    matcher: isPersonNotFound,
+    effect: (_action, { dispatch }) => {
+      dispatch(baseApi.util.invalidateTags([...DELETED_PERSON_TAGS]));
     },
   });
 
   // The last export can hold the deleted name or photo.
   startListening({
-    matcher: isAnyOf(
-      deleteFace.matchFulfilled,
-      deletePerson.matchFulfilled,
-      deleteOperation.matchFulfilled,
-    ),
+    matcher: isAnyOf(isFaceDeletion, isPersonDeletion, isOperationDeletion),
     effect: (_action, { extra }) => extra.platform.sharing.deleteSharedCopy(),
   });
 }

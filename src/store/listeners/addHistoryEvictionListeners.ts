@@ -1,22 +1,19 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { hasErrorCode } from '../../services/api/apiError';
 import { openAnalysisFiles } from '../../services/history/analysisFiles';
 import { hasPerson, isAnalysis, listImageRefs } from '../../services/history/operationContents';
 import type { Operation } from '../../types/api';
 import { operationsApi } from '../api/operationsApi';
 import { peopleApi } from '../api/peopleApi';
+import { isOperationDeletion, isPersonDeletion } from '../deletionMatchers';
 import {
   selectAccountId,
   selectListedFilters,
   selectListedOperations,
   selectOfflineOperations,
+  selectOperationDetails,
 } from '../historySelectors';
 import { firstPageReceived, operationReceived, operationsEvicted } from '../slices/historySlice';
 import type { StartListening, StoreThunk } from '../types';
-
-const { getOperation, deleteOperation } = operationsApi.endpoints;
-const { renamePerson, deletePerson } = peopleApi.endpoints;
-const isPossibleDeletion = isAnyOf(deleteOperation.matchFulfilled, getOperation.matchRejected);
 
 /** Deletes the images and analyses that `operations` use and the offline history does not. */
 function deleteUnusedFiles(operations: Operation[]): StoreThunk<Promise<void>> {
@@ -42,9 +39,11 @@ function deleteUnusedFiles(operations: Operation[]): StoreThunk<Promise<void>> {
 function evictOperations(isEvicted: (operation: Operation) => boolean): StoreThunk<Operation[]> {
   return (dispatch, getState) => {
     const state = getState();
-    const operations = [...selectOfflineOperations(state), ...selectListedOperations(state)].filter(
-      isEvicted,
-    );
+    const operations = [
+      ...selectOfflineOperations(state),
+      ...selectListedOperations(state),
+      ...selectOperationDetails(state),
+    ].filter(isEvicted);
     const ids = new Set(operations.map(({ id }) => id));
     dispatch(operationsEvicted([...ids]));
     for (const filter of selectListedFilters(state)) {
@@ -68,26 +67,24 @@ export function addHistoryEvictionListeners(startListening: StartListening): voi
   });
 
   startListening({
-    matcher: isPossibleDeletion,
-    effect: async ({ meta, payload }, { dispatch }) => {
-      if (meta.requestStatus === 'fulfilled' || hasErrorCode(payload, 'NOT_FOUND')) {
-        const { operationId } = meta.arg.originalArgs;
-        const operations = dispatch(evictOperations(({ id }) => id === operationId));
-        await dispatch(deleteUnusedFiles(operations));
-      }
+    matcher: isOperationDeletion,
+    effect: async ({ meta }, { dispatch }) => {
+      const { operationId } = meta.arg.originalArgs;
+      const operations = dispatch(evictOperations(({ id }) => id === operationId));
+      await dispatch(deleteUnusedFiles(operations));
     },
   });
 
   // The old name leaves the phone at once. The refetch that follows restores the entries.
   startListening({
-    matcher: renamePerson.matchFulfilled,
+    matcher: peopleApi.endpoints.renamePerson.matchFulfilled,
     effect: ({ payload: person }, { dispatch }) => {
       dispatch(evictOperations(operation => hasPerson(operation, person.id)));
     },
   });
 
   startListening({
-    matcher: deletePerson.matchFulfilled,
+    matcher: isPersonDeletion,
     effect: ({ meta }, { dispatch }) => {
       dispatch(evictOperations(operation => hasPerson(operation, meta.arg.originalArgs)));
     },

@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { Person, Schemas } from '../../types/api';
 import { peopleApi } from '../api/peopleApi';
+import { isPersonDeletion } from '../deletionMatchers';
 import { sessionEnded } from './sessionSlice';
 
 /** The last overview that the server sent. Home shows it at launch and offline. */
@@ -10,7 +11,7 @@ interface PeopleState {
 }
 
 const initialState: PeopleState = { stats: null, newestPeople: [] };
-const { getTodayStats, listNewestPeople, deletePerson } = peopleApi.endpoints;
+const { getTodayStats, listNewestPeople } = peopleApi.endpoints;
 
 export const peopleSlice = createSlice({
   name: 'people',
@@ -25,7 +26,7 @@ export const peopleSlice = createSlice({
       .addMatcher(listNewestPeople.matchFulfilled, (state, { payload }) => {
         state.newestPeople = payload.items;
       })
-      .addMatcher(deletePerson.matchFulfilled, (state, { meta }) => {
+      .addMatcher(isPersonDeletion, (state, { meta }) => {
         state.newestPeople = state.newestPeople.filter(({ id }) => id !== meta.arg.originalArgs);
       }),
 });

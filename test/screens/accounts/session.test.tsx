@@ -1,4 +1,4 @@
-import { createFakes } from '../../createFakes';
+import { createFakes, type Fakes } from '../../createFakes';
 import { buildRecognizeOperation } from '../../factories';
 import { advanceTime, renderApp } from '../../renderApp';
 import { fillField, findButton, pressButtons } from '../../screenActions';
@@ -13,16 +13,22 @@ async function renderAppWithCachedData() {
   return app;
 }
 
+async function deleteAccount({ account }: Fakes) {
+  await pressButtons('Settings', /^Delete account/);
+  await fillField('Password', account.password);
+  await pressButtons('Delete');
+}
+
 const sessionEndings = {
   'sign-out': () => pressButtons('Settings', 'Sign out'),
   'a 401': async ({ account }) => {
     account.tokens.clear();
     await pressButtons('People');
   },
-  'account deletion': async ({ account }) => {
-    await pressButtons('Settings', /^Delete account/);
-    await fillField('Password', account.password);
-    await pressButtons('Delete');
+  'account deletion': deleteAccount,
+  'account deletion that times out': (fakes: Fakes) => {
+    fakes.api.timeOutNext('deleteAccount');
+    return deleteAccount(fakes);
   },
 };
 
@@ -38,6 +44,15 @@ test.each(Object.entries(sessionEndings))(
     expect([...app.device.storedFiles.keys()]).toEqual([]);
   },
 );
+
+test('an account deletion that fails before its commit keeps the session', async () => {
+  const { fakes, api } = await renderApp();
+  api.failNext('deleteAccount');
+  await deleteAccount(fakes);
+  await pressButtons('Cancel');
+
+  expect(await findButton('Sign out')).toBeOnTheScreen();
+});
 
 test('sign-out revokes the token on the server', async () => {
   const { account } = await renderApp();
@@ -64,6 +79,15 @@ test('a response that arrives after sign-out is not stored', async () => {
   await advanceTime(1000);
 
   expect([...fakes.device.storage.values()].join()).not.toContain('Ana Test');
+});
+
+test('start-up completes a sign-out that stored only the session', async () => {
+  const { fakes, device } = await renderAppWithCachedData();
+  device.storage.delete('persist:session');
+  await renderApp({ fakes });
+  await advanceTime(1000);
+
+  expect(JSON.stringify([...device.storage, ...device.storedFiles])).not.toMatch(/Ana Test|\.jpg/);
 });
 
 test('start-up deletes temporary files left by an earlier run', async () => {

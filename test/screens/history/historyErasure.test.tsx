@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createFakes, type Fakes } from '../../createFakes';
+import { createFakes } from '../../createFakes';
 import { buildAnalyzeOperation, buildFailedOperation, buildVerifyOperation } from '../../factories';
 import { pressButtons, waitUntilSettled } from '../../screenActions';
 import {
@@ -7,25 +7,13 @@ import {
   listRowOutcomes,
   openFirstRow,
   openHistory,
+  openMatchedPerson,
   openResult,
+  OPERATION_DATA,
+  readDeviceData,
   refreshHistory,
   renamePerson,
 } from '../results/support';
-
-const OPERATION_DATA = /operation-\d|image-\d/;
-
-/** Every key, value, path and file content on the phone. */
-function readDeviceData({ device }: Fakes): string {
-  return JSON.stringify([...device.storage, ...device.storedFiles]);
-}
-
-async function openMatchedPerson() {
-  const fakes = createFakes();
-  await openResult(buildEnrolledMatch(fakes), fakes);
-  await pressButtons(/^Ana Test, 75%/);
-  expect(readDeviceData(fakes)).toContain('Ana Test');
-  return fakes;
-}
 
 test('deleting a result erases it on the server and the phone', async () => {
   const { fakes, account } = await openResult(buildAnalyzeOperation());
@@ -35,6 +23,29 @@ test('deleting a result erases it on the server and the phone', async () => {
 
   expect(account.operations).toEqual([]);
   expect(readDeviceData(fakes)).not.toMatch(OPERATION_DATA);
+});
+
+test('deleting a result whose request failed returns to History', async () => {
+  const fakes = createFakes();
+  fakes.api.failNext('getOperation');
+  await openResult(buildVerifyOperation(), fakes);
+
+  await pressButtons('Delete result', 'Delete');
+
+  expect(screen.getByText('No operations yet')).toBeOnTheScreen();
+});
+
+test('deleting an open result that no list holds any more erases its photos', async () => {
+  const { fakes, account, device } = await openResult(buildVerifyOperation());
+  device.setOnline(false);
+  account.operations.push(...Array.from({ length: 500 }, () => buildFailedOperation()));
+  device.setOnline(true);
+  await waitUntilSettled();
+  expect(readDeviceData(fakes)).toContain('.jpg');
+
+  await pressButtons('Delete result', 'Delete');
+
+  expect([...device.storedFiles.keys()]).toEqual([]);
 });
 
 test('cancelling the confirmation deletes nothing', async () => {

@@ -55,3 +55,18 @@ export function buildEnrolledMatch({ account }: Fakes) {
   const face = buildRecognizedFace({ personId, enrolledImageRef: faces[0].imageRef });
   return buildRecognizeOperation({ faces: [face] });
 }
+
+export const OPERATION_DATA = /operation-\d|image-\d/;
+
+/** Every key, value, path and file content on the phone. */
+export function readDeviceData({ device }: Fakes): string {
+  return JSON.stringify([...device.storage, ...device.storedFiles]);
+}
+
+export async function openMatchedPerson() {
+  const fakes = createFakes();
+  await openResult(buildEnrolledMatch(fakes), fakes);
+  await pressButtons(/^Ana Test, 75%/);
+  expect(readDeviceData(fakes)).toContain('Ana Test');
+  return fakes;
+}
