@@ -2,9 +2,10 @@
 import { decodeImage, type RgbImage } from './decoding.js';
 import { detectFaces, type DetectedFace, type DetectionOptions } from './detection.js';
 import { embedFace, embedFaceWithMirror } from './embedding.js';
+import { countQuarterTurns, rotateUpright } from './orientation.js';
 import { assessQuality } from './quality.js';
 import { isFaceTooSmall, selectFaces, selectOnlyFace } from './selection.js';
-import { createStorableImage } from './storableImage.js';
+import { createStorableImage, encodeImage } from './storableImage.js';
 import type { EmbeddedFace, ImageInspection, ProcessedImage, StorableImage } from './types.js';
 
 /** Returns every detected face, largest first. An image with no face is not an error. */
@@ -21,17 +22,18 @@ export async function inspectFaces(bytes: Uint8Array): Promise<ImageInspection> 
   };
 }
 
-/** Embeds the face of a photo that must contain exactly one. */
+/** Embeds the face of a photo that must contain exactly one, and rotates the photo upright. */
 export async function extractEnrollmentFace(
   bytes: Uint8Array,
 ): Promise<{ image: StorableImage } & EmbeddedFace> {
   const image = await decodeImage(bytes);
-  const { box, landmarks } = selectOnlyFace(await detectFaces(image));
-  return {
-    image: await createStorableImage(bytes, image),
-    box,
-    embedding: await embedFaceWithMirror(image, landmarks),
-  };
+  const face = selectOnlyFace(await detectFaces(image));
+  const embedding = await embedFaceWithMirror(image, face.landmarks);
+  if (countQuarterTurns(face) === 0) {
+    return { image: await createStorableImage(bytes, image), box: face.box, embedding };
+  }
+  const upright = await rotateUpright(image, face);
+  return { image: await encodeImage(upright.image), box: upright.box, embedding };
 }
 
 /** Embeds the `maxFaceCount` largest usable faces. */

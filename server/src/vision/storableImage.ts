@@ -22,13 +22,13 @@ export async function createStorableImage(
   const isReusable =
     format === 'jpeg' && orientation === 1 && width === image.width && height === image.height;
   const strippedJpeg = isReusable ? stripJpegMetadata(bytes) : null;
-  const jpeg = strippedJpeg ?? (await encodeJpeg(image));
-  return { jpeg, width: image.width, height: image.height };
+  return strippedJpeg ? { jpeg: strippedJpeg, width, height } : encodeImage(image);
 }
 
-function encodeJpeg({ pixels, width, height }: RgbImage): Promise<Buffer> {
+export async function encodeImage({ pixels, width, height }: RgbImage): Promise<StorableImage> {
   // Optimised Huffman tables would double the encoding time.
-  return sharp(pixels, { raw: { width, height, channels: 3 } })
+  const jpeg = await sharp(pixels, { raw: { width, height, channels: 3 } })
     .jpeg({ quality: JPEG_QUALITY, optimizeCoding: false })
     .toBuffer();
+  return { jpeg, width, height };
 }

@@ -1,5 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { decodeImage } from '../../src/vision/decoding.js';
+import { detectFaces } from '../../src/vision/detection.js';
 import { calculateDistance, MAX_MATCH_DISTANCE } from '../../src/vision/matching.js';
 import { extractEnrollmentFace } from '../../src/vision/pipelines.js';
 import { createStrangerPhoto } from '../fixtures/photos.js';
@@ -38,6 +40,18 @@ describe('EXIF orientation', () => {
     expect(image).toMatchObject({ width: 600, height: 800 });
     expect(Math.hypot(box.x - x, box.y - y)).toBeLessThan(3);
     expect(calculateDistance(embedding, original.embedding)).toBeLessThan(0.01);
+  });
+});
+
+describe('a photo that is rotated with no EXIF tag', () => {
+  it.each([90, 180, 270])('by %d° is enrolled upright', async degrees => {
+    const { image, box } = await extractEnrollmentFace(
+      await sharp(photo).rotate(degrees).toBuffer(),
+    );
+
+    const [storedFace] = await detectFaces(await decodeImage(image.jpeg));
+    expect(Math.cos(storedFace.square.angle)).toBeGreaterThan(0.9);
+    expect(Math.hypot(box.x - x, box.y - y, box.w - w, box.h - h)).toBeLessThan(10);
   });
 });
 
