@@ -43,19 +43,23 @@ export class AttemptLimiter {
     const addressCounter = this.getCounter(action, 'maxPerAddress', getNetworkKey(ipAddress));
     const accountCounter = this.getCounter(action, 'maxPerAccount', email);
 
-    await addressCounter.increment();
+    const incrementedCounters = [];
     try {
-      await accountCounter.increment();
+      for (const counter of [addressCounter, accountCounter]) {
+        // A counter is also incremented when it rejects the attempt.
+        incrementedCounters.push(counter);
+        await counter.increment();
+      }
       const result = await attempt();
       if (!ATTEMPT_POLICIES[action].countsSuccess) {
         await Promise.all([addressCounter.decrement(), accountCounter.clear()]);
       }
       return result;
     } catch (error) {
-      // Retries on a locked account and server faults must not use up a shared address's attempts.
+      // Refused retries and server faults are not attempts, or they would lock a shared address.
       const { status } = ApiError.from(error);
       if (status === 429 || status >= 500) {
-        await Promise.all([addressCounter.decrement(), accountCounter.decrement()]);
+        await Promise.all(incrementedCounters.map(counter => counter.decrement()));
       }
       throw error;
     }

@@ -63,7 +63,7 @@ export class PasswordResetService {
     await this.attemptLimiter.runAttempt('confirmReset', { email, ipAddress }, async () => {
       const account = this.accountRepository.findAccountByEmail(email);
       const codeHash = account && this.resetCodeRepository.consumeAttempt(account.id);
-      if (!codeHash || !(await this.workers.runTask('verifySecret', code, codeHash))) {
+      if (!codeHash || !(await this.verifyCode(account.id, code, codeHash))) {
         throw createInvalidCodeError();
       }
 
@@ -82,6 +82,16 @@ export class PasswordResetService {
 
   deleteExpiredCodes(): void {
     this.resetCodeRepository.deleteExpiredCodes();
+  }
+
+  /** An attempt that no worker could check does not count. */
+  private async verifyCode(ownerId: string, code: string, codeHash: string): Promise<boolean> {
+    try {
+      return await this.workers.runTask('verifySecret', code, codeHash);
+    } catch (error) {
+      this.resetCodeRepository.refundAttempt(ownerId, codeHash);
+      throw error;
+    }
   }
 
   private async sendCode(email: string, code: string): Promise<void> {

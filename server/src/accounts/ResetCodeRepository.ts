@@ -4,6 +4,9 @@ import { resetCodes } from '../database/schema.js';
 
 type ResetCode = Omit<typeof resetCodes.$inferSelect, 'ownerId'>;
 
+const isCode = (ownerId: string, codeHash: string) =>
+  and(eq(resetCodes.ownerId, ownerId), eq(resetCodes.codeHash, codeHash));
+
 export class ResetCodeRepository {
   constructor(private readonly database: Database) {}
 
@@ -33,12 +36,17 @@ export class ResetCodeRepository {
       .at(0)?.codeHash;
   }
 
+  refundAttempt(ownerId: string, codeHash: string): void {
+    this.database
+      .update(resetCodes)
+      .set({ remainingAttemptCount: sql`${resetCodes.remainingAttemptCount} + 1` })
+      .where(isCode(ownerId, codeHash))
+      .run();
+  }
+
   /** Returns false when the code has already been used or replaced. */
   deleteCode(ownerId: string, codeHash: string): boolean {
-    const { changes } = this.database
-      .delete(resetCodes)
-      .where(and(eq(resetCodes.ownerId, ownerId), eq(resetCodes.codeHash, codeHash)))
-      .run();
+    const { changes } = this.database.delete(resetCodes).where(isCode(ownerId, codeHash)).run();
     return changes > 0;
   }
 

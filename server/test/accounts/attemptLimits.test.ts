@@ -5,7 +5,7 @@ import { ApiError } from '../../src/http/ApiError.js';
 import { PASSWORD } from '../support/ApiClient.js';
 import { expectError } from '../support/assertions.js';
 import { startTestServer } from '../support/testServer.js';
-import { advanceClock, runInParallel } from '../support/timing.js';
+import { advanceClock, runDuringNextTask, runInParallel } from '../support/timing.js';
 
 const { server, it } = await startTestServer();
 
@@ -71,6 +71,17 @@ describe('attempt limits', () => {
     const ipAddress = '203.0.113.2';
     await recordFailures('logIn', LOGIN_POLICY.maxPerAddress - 1, { ipAddress });
     await logIn(email, ipAddress);
+    expect((await logIn(email, ipAddress)).status).toBe(200);
+  });
+
+  it('does not lock an address after simultaneous correct logins', async ({
+    session: { email },
+  }) => {
+    const ipAddress = '203.0.113.5';
+    await recordFailures('logIn', LOGIN_POLICY.maxPerAddress - 1, { ipAddress });
+    runDuringNextTask(server, () => logIn(email, ipAddress));
+    await logIn(email, ipAddress);
+
     expect((await logIn(email, ipAddress)).status).toBe(200);
   });
 

@@ -86,6 +86,15 @@ describe('password reset', () => {
     expect((await confirmReset(email, code)).status).toBe(status);
   });
 
+  it('does not count an attempt that failed on the server', async ({ session: { email } }) => {
+    const code = await requestCode(email);
+    await runInParallel(4, () => confirmReset(email, createWrongCode(code)));
+    vi.spyOn(server.instance.workers, 'runTask').mockRejectedValueOnce(new Error('Worker died'));
+
+    expect((await confirmReset(email, code)).status).toBe(500);
+    expect((await confirmReset(email, code)).status).toBe(204);
+  });
+
   it('invalidates a code when another is requested', async ({ session: { email } }) => {
     const firstCode = await requestCode(email);
     await requestCode(email);
