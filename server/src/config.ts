@@ -21,6 +21,13 @@ const proxyListSchema = v.pipe(
   v.check(text => text.split(/ *, */).every(isProxyAddress)),
 );
 
+/** An unescaped /, ? or # in a password moves the rest of it, and the @, out of the URL's authority. */
+function hasValidAuthority(text: string): boolean {
+  if (!URL.canParse(text)) return false;
+  const { pathname, search, hash } = new URL(text);
+  return !(pathname + search + hash).includes('@');
+}
+
 const serverVariables = {
   HOST: v.optional(textSchema, '127.0.0.1'),
   PORT: v.optional(v.pipe(integerSchema, v.maxValue(65_535, 'must be at most 65535')), '4000'),
@@ -39,7 +46,11 @@ const serverVariables = {
 };
 
 const mailVariables = {
-  SMTP_URL: v.pipe(textSchema, v.regex(/^smtps?:\/\/./, 'must start with smtp:// or smtps://')),
+  SMTP_URL: v.pipe(
+    textSchema,
+    v.regex(/^smtps?:\/\/./, 'must start with smtp:// or smtps://'),
+    v.check(hasValidAuthority, 'must be a valid URL whose user and password are percent-encoded'),
+  ),
   MAIL_FROM: v.pipe(textSchema, v.includes('@', 'must contain an email address')),
 };
 

@@ -3,7 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
-import { parseConfig, serverConfigSchema } from '../../src/config.js';
+import { parseConfig, productionConfigSchema } from '../../src/config.js';
 import { getDatabasePath } from '../../src/database/connection.js';
 import { lockDataDirectory } from '../../src/database/directoryLock.js';
 import { photos } from '../support/photos.js';
@@ -15,7 +15,12 @@ afterAll(smtp.close);
 
 describe('configuration', () => {
   const parseVariables = variables =>
-    parseConfig(serverConfigSchema, { DATA_DIRECTORY: 'data', ...variables });
+    parseConfig(productionConfigSchema, {
+      DATA_DIRECTORY: 'data',
+      SMTP_URL: 'smtps://user%40example.com:pass%2Fword@mail.example.com',
+      MAIL_FROM: 'likeness@example.com',
+      ...variables,
+    });
 
   it.for([
     ['PORT', 'http'],
@@ -23,6 +28,8 @@ describe('configuration', () => {
     ['WORKER_COUNT', '0'],
     ['DATA_DIRECTORY', ' '],
     ['TRUST_PROXY', 'true'],
+    ['SMTP_URL', 'smtps://user:pass#word@mail.example.com'],
+    ['SMTP_URL', 'smtps://user:12/word@mail.example.com'],
   ])('names %s when it is %j', ([name, value]) => {
     expect(() => parseVariables({ [name]: value })).toThrow(name);
   });
@@ -65,6 +72,12 @@ describe('production entry point', () => {
     const dataDirectory = createTestDirectory();
     await startProductionServer(dataDirectory);
     expect(() => lockDataDirectory(dataDirectory)).toThrow('Another server is using');
+  });
+
+  // ONNX Runtime's native sockets would not appear in the next test's log.
+  it("disables ONNX Runtime's telemetry", async () => {
+    await import('../../src/vision/models.js');
+    expect(process.env.ORT_DISABLE_TELEMETRY).toBe('1');
   });
 
   it('connects to its SMTP host and nothing else', async () => {
