@@ -1,20 +1,16 @@
-import { fileURLToPath } from 'node:url';
 import express, { type Express, type RequestHandler } from 'express';
-import { middleware as createValidator } from 'express-openapi-validator';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import { createAccountRoutes } from './accounts/routes.js';
-import { createSessionResolver, hasSession } from './http/authentication.js';
+import { createSessionResolver } from './http/authentication.js';
 import { handleError } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
-import { UPLOAD_LIMITS } from './http/uploads.js';
+import { createRequestValidator } from './http/validation.js';
 import { createImageRoutes } from './images/routes.js';
 import { createCheckRoutes } from './operations/checkRoutes.js';
 import { createHistoryRoutes } from './operations/historyRoutes.js';
 import { createPeopleRoutes } from './people/routes.js';
 import type { Services } from './services.js';
-
-export const OPENAPI_PATH = fileURLToPath(new URL('../openapi.yaml', import.meta.url));
 
 interface AppOptions {
   logger: Logger;
@@ -34,20 +30,16 @@ export function createApp(services: Services, options: AppOptions): Express {
   app.set('trust proxy', options.trustProxy ?? false);
   app.set('etag', false);
 
+  const resolveSession = createSessionResolver(services.sessions);
   app.use(
     createRequestLogger(options.logger),
     helmet(),
     disableCaching,
-    createSessionResolver(services.sessions),
+    resolveSession,
     express.json({ limit: '16kb' }),
-    createValidator({
-      apiSpec: OPENAPI_PATH,
-      // Multipart fields arrive as text, and a repeated field with one value is not an array.
-      validateRequests: { coerceTypes: 'array', allowUnknownQueryParameters: true },
-      validateResponses: options.validateResponses,
-      validateSecurity: { handlers: { sessionToken: hasSession } },
-      fileUploader: { limits: UPLOAD_LIMITS },
-    }),
+    createRequestValidator(options.validateResponses),
+    // The session, or its account, can end while the body is received.
+    resolveSession,
   );
 
   // The server listens only after the database and the models are ready.

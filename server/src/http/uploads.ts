@@ -1,3 +1,4 @@
+import type { Request } from 'express';
 import { ApiError } from './ApiError.js';
 import type { AnyRequest } from './types.js';
 
@@ -12,6 +13,10 @@ export const UPLOAD_LIMITS = {
   fields: 16,
   fieldSize: 1024,
 };
+
+export function isUpload(request: Request): boolean {
+  return Boolean(request.is('multipart/form-data'));
+}
 
 export function getFiles(request: AnyRequest, fieldName: string): Buffer[] {
   const files = Array.isArray(request.files) ? request.files : [];

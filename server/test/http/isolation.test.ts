@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect } from 'vitest';
 import { parse } from 'yaml';
-import { OPENAPI_PATH } from '../../src/app.js';
+import { OPENAPI_PATH } from '../../src/http/validation.js';
 import { createForm } from '../support/ApiClient.js';
 import { expectError } from '../support/assertions.js';
 import { photos } from '../support/photos.js';

@@ -79,6 +79,15 @@ describe('images', async () => {
     expect(await sharp(body).metadata()).toMatchObject({ format: 'jpeg', width: 320, height: 320 });
   });
 
+  it('serves a thumbnail of a JPEG that decodes with a warning', async ({ client }) => {
+    const jpeg = await sharp(photos.subject).jpeg({ progressive: true }).toBuffer();
+    const strayBytes = Buffer.alloc(64, 1);
+    const image = Buffer.concat([jpeg.subarray(0, -2), strayBytes, jpeg.subarray(-2)]);
+    const [imageRef] = (await client.upload('/recognize', { image })).body.inputImageRefs;
+
+    expect((await client.get(`/images/${imageRef}`, { size: 'thumbnail' })).status).toBe(200);
+  });
+
   it('forbids caching of images and JSON', async () => {
     expect((await client.get(imagePath)).headers.get('Cache-Control')).toBe('no-store');
     expect((await client.get('/people')).headers.get('Cache-Control')).toBe('no-store');
@@ -88,6 +97,10 @@ describe('images', async () => {
 describe('errors', () => {
   it('answers an unknown route with NOT_FOUND', async ({ client }) => {
     expectError(await client.get('/unknown'), 404, 'NOT_FOUND');
+  });
+
+  it('rejects a JSON value of the wrong type', async ({ client }) => {
+    expectError(await client.patch('/account', { winkEnabled: null }), 400, 'VALIDATION_FAILED');
   });
 
   it('reports a failed session lookup as 500, without its cause', async ({ client }) => {
