@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import type { Database } from './database/connection.js';
-import { runRequestedVacuum } from './database/erasure.js';
+import { runRequestedVacuum, truncateWal } from './database/erasure.js';
 import type { Services } from './services.js';
 
 const MINUTE_MS = 60_000;
@@ -30,9 +30,12 @@ export function scheduleMaintenance(
     services.sessions.deleteExpiredSessions();
     services.passwordResets.deleteExpiredCodes();
     services.attemptLimiter.deleteExpiredCounters();
+    truncateWal(database);
   };
   const vacuumDatabase = () => runRequestedVacuum(database);
 
+  // After a crash, a request from the previous run can be waiting.
+  runJob(vacuumDatabase);
   const timers = [
     setInterval(runJob, MINUTE_MS, cleanUpRows),
     setInterval(runJob, 60 * MINUTE_MS, vacuumDatabase),

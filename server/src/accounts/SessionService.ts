@@ -26,7 +26,11 @@ export class SessionService {
     const session = this.sessionRepository.findSession(hashToken(token));
     if (!session || session.lastUsedAt <= getIdleCutoff()) return undefined;
     if (Date.now() - session.lastUsedAt.getTime() > TOUCH_INTERVAL_MS) {
-      this.sessionRepository.touchSession(session.ownerId, session.tokenHash);
+      try {
+        this.sessionRepository.touchSession(session.ownerId, session.tokenHash);
+      } catch {
+        // A full disk must not fail a request that only reads. The next request tries again.
+      }
     }
     return session;
   }

@@ -6,6 +6,9 @@ import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
+/** SQLite waits for a lock on the main thread, so a backup's read lock must not hold it for long. */
+const BUSY_TIMEOUT_MS = 100;
+
 export type Database = ReturnType<typeof openDatabase>;
 
 export function getDatabasePath(dataDirectory: string): string {
@@ -13,7 +16,7 @@ export function getDatabasePath(dataDirectory: string): string {
 }
 
 export function openDatabase(dataDirectory: string) {
-  const connection = new Sqlite(getDatabasePath(dataDirectory));
+  const connection = new Sqlite(getDatabasePath(dataDirectory), { timeout: BUSY_TIMEOUT_MS });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('secure_delete = ON');

@@ -3,13 +3,13 @@ import { vacuumRequests } from './schema.js';
 
 /**
  * Must follow every erasure. `secure_delete` zeroes deleted rows in the database file, and this
- * checkpoint discards the older page copies in the WAL.
+ * checkpoint discards the older page copies in the WAL. It has no effect while a backup reads.
  */
 export function truncateWal(database: Database): void {
   database.$client.pragma('wal_checkpoint(TRUNCATE)');
 }
 
-/** Page splits leave copies of index keys, such as names and emails, that only VACUUM removes. */
+/** Page splits leave copies of rows and index keys that only VACUUM removes. */
 export function requestVacuum(database: Database): void {
   database.insert(vacuumRequests).values({ requestedAt: new Date() }).run();
 }

@@ -56,7 +56,7 @@ export const rateLimits = sqliteTable('rate_limits', {
   expire: integer('expire'),
 });
 
-/** Has a row while erased names or emails may remain in unused space of the database file. */
+/** Has a row while copies of erased rows may remain in unused space of the database file. */
 export const vacuumRequests = sqliteTable('vacuum_requests', {
   requestedAt: createTimestampColumn('requested_at'),
 });

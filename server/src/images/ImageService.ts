@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../database/connection.js';
-import { truncateWal } from '../database/erasure.js';
+import { requestVacuum, truncateWal } from '../database/erasure.js';
 import { requireRecord } from '../http/ApiError.js';
 import type { Box, StorableImage } from '../vision/types.js';
 import type { ImageFileStore } from './ImageFileStore.js';
@@ -68,7 +68,10 @@ export class ImageService {
    * deletes the files of the image ids that it returned.
    */
   eraseImages(ownerId: string, deleteRows: () => string[]): Promise<void> {
-    const imageIds = this.database.transaction(deleteRows);
+    const imageIds = this.database.transaction(() => {
+      requestVacuum(this.database);
+      return deleteRows();
+    });
     // The checkpoint comes last, because it can fail on a full disk.
     return this.imageFiles.deleteImages(ownerId, imageIds).then(() => truncateWal(this.database));
   }
@@ -82,6 +85,7 @@ export class ImageService {
         ownerId,
         fileIds.filter(id => !storedIds.has(id)),
       );
+      if (storedIds.size === 0) await this.imageFiles.deleteOwnerDirectory(ownerId);
     }
   }
 }

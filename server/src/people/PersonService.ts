@@ -1,5 +1,3 @@
-import type { Database } from '../database/connection.js';
-import { requestVacuum } from '../database/erasure.js';
 import { ApiError, requireRecord } from '../http/ApiError.js';
 import { createKeyReuseError, type CreationContext } from '../http/idempotency.js';
 import type { ApiRequest, Schemas } from '../http/types.js';
@@ -13,7 +11,6 @@ import { toFaceResponse, toPersonResponse } from './personResponse.js';
 
 export class PersonService {
   constructor(
-    private readonly database: Database,
     private readonly personRepository: PersonRepository,
     private readonly faceRepository: FaceRepository,
     private readonly imageRepository: ImageRepository,
@@ -58,7 +55,6 @@ export class PersonService {
     await this.eraseFaces(ownerId, faceIds, () => {
       const imageIds = this.imageRepository.deletePersonImages(ownerId, personId);
       this.personRepository.deletePerson(ownerId, personId);
-      requestVacuum(this.database);
       return imageIds;
     });
   }

@@ -4,8 +4,9 @@ import { join } from 'node:path';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createBackup } from '../../src/database/backup.js';
 import { openDatabase } from '../../src/database/connection.js';
-import { faces } from '../../src/database/schema.js';
+import { faces, vacuumRequests } from '../../src/database/schema.js';
 import { ImageFileStore } from '../../src/images/ImageFileStore.js';
+import { PASSWORD } from '../support/ApiClient.js';
 import { expectError } from '../support/assertions.js';
 import { photos } from '../support/photos.js';
 import {
@@ -99,6 +100,19 @@ describe('durability', () => {
     );
 
     await expectIntactData(dataDirectory, session, acknowledgedOperations);
+  });
+
+  it.for(['SIGTERM', 'SIGKILL'])('runs the deferred VACUUM despite %s', async signal => {
+    const { dataDirectory, server, client } = await startSeededServer();
+    await client.delete('/account', { password: PASSWORD });
+    const database = openDatabase(dataDirectory);
+    onTestFinished(() => void database.$client.close());
+    expect(await database.$count(vacuumRequests)).toBe(1);
+
+    await server.stop(signal);
+    if (signal === 'SIGKILL') await startProductionServer(dataDirectory);
+
+    expect(await database.$count(vacuumRequests)).toBe(0);
   });
 
   it('recovers from a full disk', async () => {

@@ -1,26 +1,24 @@
 import { hash } from 'node:crypto';
+import Sqlite from 'better-sqlite3';
 import { describe, expect, onTestFinished, vi } from 'vitest';
-import { rateLimits, resetCodes, sessions } from '../../src/database/schema.js';
-import { createLogger } from '../../src/logger.js';
-import { scheduleMaintenance } from '../../src/maintenance.js';
+import { getDatabasePath } from '../../src/database/connection.js';
+import { vacuumRequests } from '../../src/database/schema.js';
 import { FaceRepository } from '../../src/people/FaceRepository.js';
 import { createStrangerPhoto } from '../fixtures/photos.js';
-import { PASSWORD } from '../support/ApiClient.js';
+import { createForm, PASSWORD } from '../support/ApiClient.js';
 import { photos } from '../support/photos.js';
 import { startTestServer } from '../support/testServer.js';
-import { MINUTE_MS, runDuringNextTask } from '../support/timing.js';
+import {
+  MINUTE_MS,
+  POLLING_TIMEOUT_MS,
+  runDuringNextTask,
+  startMaintenance,
+} from '../support/timing.js';
 
 const { server, it } = await startTestServer();
 const { database, services } = server.instance;
 
 const deleteAccount = client => client.delete('/account', { password: PASSWORD });
-
-function runMaintenanceFor(durationMs: number): void {
-  vi.useFakeTimers({ toFake: ['setInterval'] });
-  onTestFinished(scheduleMaintenance(database, services, createLogger('error')));
-  vi.advanceTimersByTime(durationMs);
-  vi.useRealTimers();
-}
 
 describe('erasure', () => {
   // Each case has its own stranger, so that no other record holds the same bytes.
@@ -58,6 +56,52 @@ describe('erasure', () => {
     expect(listFiles()).toEqual([]);
   });
 
+  it.for([
+    ['an operation', 1, (client, operation) => client.delete(`/operations/${operation.id}`)],
+    ['an account', 2, deleteAccount],
+  ])(
+    'of %s removes the estimates and the face mesh',
+    async ([, strangerIndex, eraseRecord], { client }) => {
+      const image = await createStrangerPhoto(strangerIndex);
+      const { body: operation } = await client.upload('/analyze', { image });
+      const [{ expressions, landmarks }] = operation.resultJson.faces;
+      const storedTexts = [expressions, landmarks[0]].map(value => JSON.stringify(value));
+      for (const text of storedTexts) expect(server.findFilesContaining(text)).not.toEqual([]);
+
+      await eraseRecord(client, operation);
+
+      for (const text of storedTexts) expect(server.findFilesContaining(text)).toEqual([]);
+    },
+  );
+
+  it.for([
+    ['a face', person => `/faces/${person.faces[0].id}`],
+    ['a person', person => `/people/${person.id}`],
+    ['an operation', (_, operation) => `/operations/${operation.id}`],
+  ])('of %s requests a VACUUM', async ([, getPath], { client }) => {
+    const person = await client.enrollPerson('Ana', photos.subject);
+    const { body: operation } = await client.upload('/recognize', { image: photos.subject });
+    database.delete(vacuumRequests).run();
+
+    await client.delete(getPath(person, operation));
+
+    expect(await database.$count(vacuumRequests)).toBe(1);
+  });
+
+  it('during a backup reaches the WAL within a minute of its end', async ({ client }) => {
+    const { id } = await client.enrollPerson('Maximiliana');
+    const reader = new Sqlite(getDatabasePath(server.dataDirectory), { readonly: true });
+    onTestFinished(() => void reader.close());
+    const advanceMaintenance = startMaintenance(server);
+    reader.exec('BEGIN; SELECT * FROM people');
+
+    expect((await client.delete(`/people/${id}`)).status).toBe(204);
+    reader.exec('COMMIT');
+    advanceMaintenance(MINUTE_MS);
+
+    expect(server.findFilesContaining('aximiliana')).toEqual([]);
+  });
+
   it('of a person keeps only the photos that did not match them', async ({ client, listFiles }) => {
     const { id } = await client.enrollPerson('Ana', photos.subject);
     await client.upload('/recognize', { image: photos.group });
@@ -85,8 +129,9 @@ describe('erasure', () => {
     const { id } = await client.enrollPerson('Bartholomew', photos.subject);
     await client.upload('/recognize', { image: photos.subject });
 
+    const advanceMaintenance = startMaintenance(server);
     await client.delete(`/people/${id}`);
-    runMaintenanceFor(60 * MINUTE_MS);
+    advanceMaintenance(60 * MINUTE_MS);
 
     expect(server.findFilesContaining('artholomew')).toEqual([]);
   });
@@ -107,54 +152,37 @@ describe('erasure', () => {
     const identifiers = [account.id, email, hash('sha256', email), 'ilhelmina'];
     for (const text of identifiers) expect(server.findFilesContaining(text)).not.toEqual([]);
 
+    const advanceMaintenance = startMaintenance(server);
     await deleteAccount(client);
-    runMaintenanceFor(60 * MINUTE_MS);
+    advanceMaintenance(60 * MINUTE_MS);
 
     for (const text of identifiers) expect(server.findFilesContaining(text)).toEqual([]);
     expect(database.$client.pragma('freelist_count', { simple: true })).toBe(0);
+  });
+
+  it('of an account refuses an upload in progress', async ({ client }) => {
+    const form = new Response(createForm({ image: photos.subject }));
+    const { readable, writable } = new TransformStream();
+    const writer = writable.getWriter();
+    const resumeSession = vi.spyOn(services.sessions, 'resumeSession');
+    const response = fetch(`${server.baseUrl}/recognize`, {
+      method: 'POST',
+      headers: { ...client.headers, 'Content-Type': form.headers.get('Content-Type') },
+      body: readable,
+      duplex: 'half',
+    });
+    await writer.write(Buffer.from(await form.arrayBuffer()));
+    await vi.waitFor(() => expect(resumeSession).toHaveBeenCalled(), POLLING_TIMEOUT_MS);
+
+    await deleteAccount(client);
+    await writer.close();
+
+    expect((await response).status).toBe(401);
   });
 
   it('of an account also covers a check in progress', async ({ client, listFiles }) => {
     runDuringNextTask(server, () => deleteAccount(client));
     expect((await client.upload('/recognize', { image: photos.subject })).status).toBe(404);
     expect(listFiles()).toEqual([]);
-  });
-});
-
-describe('maintenance', () => {
-  it('fails an operation whose failure could not be written', async ({ client, listFiles }) => {
-    runDuringNextTask(server, async () => database.$client.pragma('query_only = ON'));
-    expect((await client.upload('/recognize', { image: photos.subject })).status).toBe(500);
-    database.$client.pragma('query_only = OFF');
-
-    runMaintenanceFor(MINUTE_MS);
-
-    expect((await client.get('/operations')).body.items).toMatchObject([{ status: 'failed' }]);
-    expect(listFiles()).toEqual([]);
-  });
-
-  it('leaves a running operation pending', async ({ client }) => {
-    let operations;
-    runDuringNextTask(server, async () => {
-      runMaintenanceFor(MINUTE_MS);
-      operations = (await client.get('/operations')).body.items;
-    });
-    await client.upload('/recognize', { image: photos.subject });
-    expect(operations).toMatchObject([{ status: 'pending' }]);
-  });
-
-  it.for([
-    ['sessions', sessions, { lastUsedAt: new Date(0) }],
-    ['reset codes', resetCodes, { expiresAt: new Date(0) }],
-    ['attempt counters', rateLimits, { expire: 0 }],
-  ])('deletes %s only once they expire', async ([, table, expiredFields], { session }) => {
-    await session.client.post('/auth/reset', { email: session.email });
-    runMaintenanceFor(MINUTE_MS);
-    expect(await database.$count(table)).toBeGreaterThan(0);
-
-    database.update(table).set(expiredFields).run();
-    runMaintenanceFor(MINUTE_MS);
-
-    expect(await database.$count(table)).toBe(0);
   });
 });

@@ -1,4 +1,6 @@
 import { onTestFinished, vi } from 'vitest';
+import { createLogger } from '../../src/logger.js';
+import { scheduleMaintenance } from '../../src/maintenance.js';
 import type { ApiClient } from './ApiClient.js';
 import type { TestServer } from './testServer.js';
 
@@ -10,6 +12,21 @@ export const POLLING_TIMEOUT_MS = MINUTE_MS;
 export function advanceClock(durationMs: number): void {
   vi.setSystemTime(Date.now() + durationMs);
   onTestFinished(() => void vi.useRealTimers());
+}
+
+/** Schedules the periodic jobs on fake timers, and returns the function that advances them. */
+export function startMaintenance({ instance }: TestServer): (durationMs: number) => void {
+  vi.useFakeTimers({ toFake: ['setInterval'] });
+  const stopMaintenance = scheduleMaintenance(
+    instance.database,
+    instance.services,
+    createLogger('error'),
+  );
+  onTestFinished(() => {
+    vi.useRealTimers();
+    stopMaintenance();
+  });
+  return vi.advanceTimersByTime;
 }
 
 export function runInParallel<Result>(count: number, action: (index: number) => Promise<Result>) {
