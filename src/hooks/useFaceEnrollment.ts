@@ -29,12 +29,12 @@ export function useFaceEnrollment(personId: string, onSaved: () => void) {
   const requestError = mutation.error && toApiError(mutation.error);
   const saveError = requestError?.person ? undefined : requestError;
 
+  // `overrideWarnings` does not change the key, so Retry finds the face of a timed-out override.
   function sendFace({ photo }: CandidateFace, overrideWarnings: boolean) {
-    return sendIdempotentRequest(addFace, {
+    return sendIdempotentRequest(request => addFace({ ...request, overrideWarnings }), {
       personId,
       imageUri: photo.uri,
       consent: hasConsent,
-      overrideWarnings,
     });
   }
 

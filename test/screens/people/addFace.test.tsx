@@ -80,6 +80,25 @@ test('retrying a save that timed out stores one face', async () => {
   expect(person.faceCount).toBe(1);
 });
 
+test('retrying after “Save anyway” timed out stores one face', async () => {
+  const { api, person, choosePhotoWithConsent } = await openAddFace();
+  api.refuseNext('addFace', 'PERSON_MISMATCH', {
+    person: {
+      id: person.id,
+      name: person.name,
+      imageRef: 'enrolled',
+      distance: 0.9,
+      confidence: 0,
+    },
+  });
+  api.timeOutNext('addFace');
+  await choosePhotoWithConsent();
+  await pressButtons('Save', 'Save anyway', 'Cancel', 'Retry');
+
+  expect(await screen.findByText('Photo saved')).toBeOnTheScreen();
+  expect(person.faceCount).toBe(1);
+});
+
 test('no temporary file remains after replacing and saving a photo', async () => {
   const { device, choosePhotoWithConsent } = await openAddFace();
   await choosePhotoWithConsent();
