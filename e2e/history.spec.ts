@@ -69,6 +69,19 @@ test('acceptance check 12: offline, Verify shows the banner and disables Compare
   await expect(getButton(page, 'Compare')).toBeEnabled();
 });
 
+test('Retry loads the photos that failed to download', async ({ page, account, launchApp }) => {
+  await account.verifyPhotos(await createSubjectPhoto(), await createSecondSubjectPhoto());
+  await page.route('**/api/images/**', route => route.fulfill({ status: 500 }));
+  await launchApp();
+  await getButton(page, /^Match/).click();
+  await expect(page.getByText('Couldn’t load the photo')).toHaveCount(2);
+
+  await page.unrouteAll();
+  await getButton(page, 'Retry').first().click();
+
+  await expect(page.getByRole('img', { name: 'Checked photo' })).toHaveCount(2);
+});
+
 test.describe('after a restart with no network', () => {
   test.beforeEach(async ({ page, account, launchApp }) => {
     await account.verifyPhotos(await createSubjectPhoto(), await createSecondSubjectPhoto());

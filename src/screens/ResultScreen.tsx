@@ -18,6 +18,7 @@ export function ResultScreen({ route }: StackScreenProps<'Result'>) {
         operation={operation}
         isNew={isNew}
         hasLoadError={error !== undefined}
+        onRetry={refetch}
       />
     );
   }

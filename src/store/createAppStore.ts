@@ -16,17 +16,26 @@ import type { StoreDispatch, StoreState } from './types';
 
 export function createAppStore(platform: PlatformAdapters, baseUrl: string) {
   const getSession = (): Schemas['Session'] | null => store.getState().session.current;
+  const isOnline = (): boolean => store.getState().connectivity.isOnline;
+
+  function endRejectedSession(): void {
+    store.dispatch(sessionEnded());
+    showRequestErrorToast({ errorCode: 'UNAUTHENTICATED' });
+  }
 
   const services: Services = {
     platform,
-    imageCache: createImageCache({ files: platform.files, baseUrl, getSession }),
+    imageCache: createImageCache({
+      files: platform.files,
+      baseUrl,
+      getSession,
+      isOnline,
+      onUnauthorized: endRejectedSession,
+    }),
     apiClient: createApiClient({
       baseUrl,
       getToken: () => getSession()?.token ?? null,
-      onUnauthorized: () => {
-        store.dispatch(sessionEnded());
-        showRequestErrorToast({ errorCode: 'UNAUTHENTICATED' });
-      },
+      onUnauthorized: endRejectedSession,
     }),
   };
 

@@ -4,15 +4,15 @@ import { colors } from '../../config/theme';
 import { useCachedImage } from '../../hooks/useCachedImage';
 import { toPercentagePosition } from '../../services/overlays/boxGeometry';
 import { layOutPhoto } from '../../services/overlays/photoLayout';
-import { MISSING_PHOTO_MESSAGES } from '../../services/results/resultPhotos';
 import type { ResultPhoto } from '../../services/results/types';
+import type { MissingImageStatus } from '../../services/storage/createImageCache';
 import { FaceLabel } from './FaceLabel';
 import { OverlayPaths } from './OverlayPaths';
 import { PendingImagesContext } from './PendingImagesContext';
 
 interface PhotoProps {
   photo: ResultPhoto;
-  renderFallback(message: string): ReactNode;
+  renderFallback(status: MissingImageStatus): ReactNode;
 }
 
 /** A stored photo, cropped to its frame, under its overlays. `style` sets the frame's width. */
@@ -25,7 +25,7 @@ export function AnnotatedPhoto({
   return (
     <View style={[styles.frame, { aspectRatio: frameSize.width / frameSize.height }, style]}>
       {imageRef === undefined ? (
-        renderFallback(MISSING_PHOTO_MESSAGES.removed)
+        renderFallback('removed')
       ) : (
         <PhotoLayers
           key={imageRef}
@@ -48,7 +48,7 @@ function PhotoLayers({ imageRef, photo, renderFallback }: PhotoProps & { imageRe
   useEffect(() => (isPending ? addPendingImage?.() : undefined), [isPending, addPendingImage]);
 
   if (image?.status !== 'ready') {
-    return image && renderFallback(MISSING_PHOTO_MESSAGES[image.status]);
+    return image && renderFallback(image.status);
   }
   return (
     <View accessible role="img" aria-label="Checked photo" style={StyleSheet.absoluteFill}>

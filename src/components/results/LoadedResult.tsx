@@ -8,6 +8,7 @@ import type { MeshStyle } from '../../services/overlays/types';
 import { describeOperation } from '../../services/results/describeOperation';
 import { listAllBlocks } from '../../services/results/resultBlocks';
 import type { DescriptionOptions } from '../../services/results/types';
+import { useServices } from '../../services/ServicesContext';
 import type { Operation } from '../../types/api';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
@@ -26,10 +27,12 @@ interface LoadedResultProps {
   isNew: boolean;
   /** The request for the whole result failed, so `operation` can lack its meshes. */
   hasLoadError: boolean;
+  onRetry(): void;
 }
 
-export function LoadedResult({ operation, isNew, hasLoadError }: LoadedResultProps) {
+export function LoadedResult({ operation, isNew, hasLoadError, onRetry }: LoadedResultProps) {
   const { thresholds } = useAccount();
+  const { imageCache } = useServices();
   const [meshStyle, setMeshStyle] = useState<MeshStyle>('photo');
   const [selectedFaceIndex, setSelectedFaceIndex] = useState(0);
   const exportOptions = { thresholds, meshStyle };
@@ -79,12 +82,18 @@ export function LoadedResult({ operation, isNew, hasLoadError }: LoadedResultPro
       )}
       <Screen header={header} footer={footer}>
         <ScrollContent>
-          <ResultCard operation={operation} photos={photos} blocks={[...selectedBlocks, ...blocks]}>
+          <ResultCard
+            operation={operation}
+            photos={photos}
+            blocks={[...selectedBlocks, ...blocks]}
+            onRetryPhotos={imageCache.clearAllFailures}
+          >
             {isAnalysis(operation) && (
               <MeshStyleChips
                 value={meshStyle}
                 onChange={setMeshStyle}
                 isMeshUnavailable={hasLoadError && !hasMeshes(operation)}
+                onRetry={onRetry}
               />
             )}
             {faceSections && (

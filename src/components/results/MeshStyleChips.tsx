@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { MeshStyle } from '../../services/overlays/types';
 import { AppText } from '../AppText';
+import { Button } from '../Button';
 import { FilterChip } from '../FilterChip';
 
 const OPTIONS: { meshStyle: MeshStyle; label: string }[] = [
@@ -14,9 +16,16 @@ interface MeshStyleChipsProps {
   value: MeshStyle;
   onChange(meshStyle: MeshStyle): void;
   isMeshUnavailable: boolean;
+  onRetry(): void;
 }
 
-export function MeshStyleChips({ value, onChange, isMeshUnavailable }: MeshStyleChipsProps) {
+export function MeshStyleChips({
+  value,
+  onChange,
+  isMeshUnavailable,
+  onRetry,
+}: MeshStyleChipsProps) {
+  const isOnline = useIsOnline();
   return (
     <>
       <View role="radiogroup" aria-label="Overlay" style={styles.row}>
@@ -30,14 +39,23 @@ export function MeshStyleChips({ value, onChange, isMeshUnavailable }: MeshStyle
         ))}
       </View>
       {isMeshUnavailable && value !== 'photo' && (
-        <AppText variant="caption" tone="secondary" isCentered>
-          Mesh not available offline
-        </AppText>
+        <View style={styles.row}>
+          <AppText variant="caption" tone="secondary" isCentered>
+            {isOnline ? 'Couldn’t load the mesh' : 'Mesh not available offline'}
+          </AppText>
+          {isOnline && <Button isCompact variant="secondary" label="Retry" onPress={onRetry} />}
+        </View>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
 });

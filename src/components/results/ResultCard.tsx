@@ -8,30 +8,27 @@ import type { Operation } from '../../types/api';
 import { formatTimestamp } from '../../utils/formatDates';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Icon } from '../Icon';
 import { AnnotatedPhoto } from './AnnotatedPhoto';
+import { MissingPhoto } from './MissingPhoto';
 import { ResultBlockView } from './ResultBlockView';
 
 interface ResultCardProps {
   operation: Operation;
   photos: ResultPhoto[];
   blocks: ResultBlock[];
+  /** Adds a Retry button to a photo that failed to load. */
+  onRetryPhotos?(): void;
   /** Controls between the photos and the metrics. */
   children?: ReactNode;
 }
 
-function renderMissingPhoto(message: string) {
-  return (
-    <View style={styles.missingPhoto}>
-      <Icon name="image-off" size={28} tone="tertiary" />
-      <AppText variant="caption" tone="secondary" isCentered>
-        {message}
-      </AppText>
-    </View>
-  );
-}
-
-export function ResultCard({ operation, photos, blocks, children }: ResultCardProps) {
+export function ResultCard({
+  operation,
+  photos,
+  blocks,
+  onRetryPhotos,
+  children,
+}: ResultCardProps) {
   return (
     <Card>
       {photos.length > 0 && (
@@ -40,7 +37,7 @@ export function ResultCard({ operation, photos, blocks, children }: ResultCardPr
             <AnnotatedPhoto
               key={index}
               photo={photo}
-              renderFallback={renderMissingPhoto}
+              renderFallback={status => <MissingPhoto status={status} onRetry={onRetryPhotos} />}
               style={[styles.photo, { width: `${(photo.frameSize.width / FRAME_WIDTH) * 100}%` }]}
             />
           ))}
@@ -65,7 +62,6 @@ export function ResultCard({ operation, photos, blocks, children }: ResultCardPr
 const styles = StyleSheet.create({
   photos: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
   photo: { borderRadius: radii.image },
-  missingPhoto: { maxWidth: '100%', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

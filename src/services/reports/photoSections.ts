@@ -5,11 +5,11 @@ import { layOutPhoto } from '../overlays/photoLayout';
 import type { OverlayPath, PositionedLabel } from '../overlays/types';
 import { FRAME_WIDTH, MISSING_PHOTO_MESSAGES } from '../results/resultPhotos';
 import type { ResultPhoto } from '../results/types';
+import type { MissingImageStatus } from '../storage/createImageCache';
 import { markup, type Markup } from './markup';
 import { CONTENT_WIDTH, type ReportSection } from './reportLayout';
 
-export type EmbeddedImage =
-  { status: 'ready'; base64: string } | { status: keyof typeof MISSING_PHOTO_MESSAGES };
+export type EmbeddedImage = { status: 'ready'; base64: string } | { status: MissingImageStatus };
 
 export type ReadImage = (photo: ResultPhoto) => Promise<EmbeddedImage>;
 

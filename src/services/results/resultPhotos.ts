@@ -1,6 +1,7 @@
 import type { Box, ImageSize } from '../../types/api';
 import { clampValue } from '../../utils/clampValue';
 import type { FaceAnnotation } from '../overlays/types';
+import type { MissingImageStatus } from '../storage/createImageCache';
 import type { ResultPhoto } from './types';
 
 /** The content width of a result card on a 360 pt screen. */
@@ -12,10 +13,11 @@ const MAX_ASPECT_RATIO = 2;
 const THUMBNAIL_SIZE = { width: 1, height: 1 };
 const THUMBNAIL_CROP_RATIO = 1.4;
 
-export const MISSING_PHOTO_MESSAGES = {
+export const MISSING_PHOTO_MESSAGES: Record<MissingImageStatus, string> = {
   removed: 'Photo removed',
-  unavailable: 'Photo not available offline',
-} as const;
+  offline: 'Photo not available offline',
+  failed: 'Couldn’t load the photo',
+};
 
 export function createFullWidthPhoto(
   imageRef: string | undefined,

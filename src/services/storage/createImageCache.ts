@@ -12,20 +12,29 @@ const IMAGE_VARIANTS = ['full', 'thumbnail'] as const;
 
 export type ImageVariant = (typeof IMAGE_VARIANTS)[number];
 
-/** `removed`: the server no longer has the image. `unavailable`: the download failed. */
+/** `removed`: the server no longer has the image. The others: the download failed. */
+export type MissingImageStatus = 'removed' | 'offline' | 'failed';
+
 export type CachedImageState =
-  { status: 'ready'; uri: string; path: string } | { status: 'removed' | 'unavailable' };
+  { status: 'ready'; uri: string; path: string } | { status: MissingImageStatus };
 
 interface ImageCacheOptions {
   files: FileAdapter;
   baseUrl: string;
   getSession(): Schemas['Session'] | null;
+  isOnline(): boolean;
+  onUnauthorized(): void;
+}
+
+function isFailure(state: CachedImageState | undefined): boolean {
+  return state?.status === 'offline' || state?.status === 'failed';
 }
 
 export type ImageCache = ReturnType<typeof createImageCache>;
 
 /** Downloads the server's images with the session token into a bounded per-account directory. */
-export function createImageCache({ files, baseUrl, getSession }: ImageCacheOptions) {
+export function createImageCache(options: ImageCacheOptions) {
+  const { files, baseUrl, getSession, isOnline, onUnauthorized } = options;
   const statesByPath = new Map<string, CachedImageState>();
   const pendingLoadsByPath = new Map<string, Promise<CachedImageState>>();
   const listeners = new Set<() => void>();
@@ -36,6 +45,7 @@ export function createImageCache({ files, baseUrl, getSession }: ImageCacheOptio
   const getDirectory = () => getCacheDirectory(getSession()?.account.id ?? 'none', 'images');
   const getPath = (imageRef: string, variant: ImageVariant) =>
     `${getDirectory()}/${encodeURIComponent(imageRef)}-${variant}.jpg`;
+  const createFailure = (): CachedImageState => ({ status: isOnline() ? 'failed' : 'offline' });
   const notifyListeners = () => listeners.forEach(listener => listener());
 
   async function trimPeriodically() {
@@ -60,9 +70,12 @@ export function createImageCache({ files, baseUrl, getSession }: ImageCacheOptio
       if (status === 404) {
         return { status: 'removed' };
       }
+      if (status === 401 && session.token === getSession()?.token) {
+        onUnauthorized();
+      }
       uri = await files.getFileUri(path);
     }
-    return uri ? { status: 'ready', uri, path } : { status: 'unavailable' };
+    return uri ? { status: 'ready', uri, path } : createFailure();
   }
 
   /** Never rejects. Simultaneous calls for one image share one download. */
@@ -70,13 +83,12 @@ export function createImageCache({ files, baseUrl, getSession }: ImageCacheOptio
     await pendingDeletion;
     const path = getPath(imageRef, variant);
     const knownState = statesByPath.get(path);
-    if (knownState && knownState.status !== 'unavailable') {
+    if (knownState && !isFailure(knownState)) {
       return knownState;
     }
     const url = `${baseUrl}/images/${encodeURIComponent(imageRef)}?size=${variant}`;
     const pendingLoad =
-      pendingLoadsByPath.get(path) ??
-      readOrDownload(url, path).catch((): CachedImageState => ({ status: 'unavailable' }));
+      pendingLoadsByPath.get(path) ?? readOrDownload(url, path).catch(createFailure);
     pendingLoadsByPath.set(path, pendingLoad);
     const state = await pendingLoad;
     pendingLoadsByPath.delete(path);
@@ -87,29 +99,34 @@ export function createImageCache({ files, baseUrl, getSession }: ImageCacheOptio
 
   /** Queues thumbnail downloads, and skips one whose row has scrolled away and aborted `signal`. */
   async function loadVisibleImage(imageRef: string, variant: ImageVariant, signal: AbortSignal) {
-    const path = getPath(imageRef, variant);
-    if (statesByPath.get(path)?.status === 'ready') {
-      return;
-    }
-    if (variant === 'full' || (await files.getFileUri(path))) {
+    if (variant === 'full' || (await files.getFileUri(getPath(imageRef, variant)))) {
       await loadImage(imageRef, variant);
     } else {
       await limitThumbnailDownloads(async () => signal.aborted || loadImage(imageRef, variant));
     }
   }
 
-  /** Waits for running downloads first, so that none writes a file after the deletion. */
-  function deletePaths(paths: string[]): Promise<void> {
-    const precedingTasks = [pendingDeletion, ...pendingLoadsByPath.values()];
-    const deletion = Promise.allSettled(precedingTasks).then(async () => {
-      await Promise.all(paths.map(path => files.deletePath(path)));
-      for (const cachedPath of statesByPath.keys()) {
-        if (paths.some(path => cachedPath.startsWith(path))) {
-          statesByPath.delete(cachedPath);
-        }
-      }
+  /** A mounted image whose state is cleared loads again. */
+  function clearStates(paths: string[]) {
+    if (paths.length > 0) {
+      paths.forEach(path => statesByPath.delete(path));
       notifyListeners();
-    });
+    }
+  }
+
+  function clearFailures(paths: string[]) {
+    clearStates(paths.filter(path => isFailure(statesByPath.get(path))));
+  }
+
+  /** Deletes at once, and again after the running downloads, which can still write a file. */
+  function deletePaths(paths: string[]): Promise<void> {
+    async function deleteFiles() {
+      await Promise.all(paths.map(path => files.deletePath(path)));
+      clearStates([...statesByPath.keys()].filter(key => paths.some(path => key.startsWith(path))));
+    }
+
+    const precedingTasks = [pendingDeletion, ...pendingLoadsByPath.values(), deleteFiles()];
+    const deletion = Promise.allSettled(precedingTasks).then(deleteFiles);
     pendingDeletion = Promise.allSettled([deletion]);
     return deletion;
   }
@@ -124,6 +141,9 @@ export function createImageCache({ files, baseUrl, getSession }: ImageCacheOptio
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    clearFailure: (imageRef: string, variant: ImageVariant) =>
+      clearFailures([getPath(imageRef, variant)]),
+    clearAllFailures: () => clearFailures([...statesByPath.keys()]),
     deleteImages: (imageRefs: string[]) =>
       deletePaths(imageRefs.flatMap(ref => IMAGE_VARIANTS.map(variant => getPath(ref, variant)))),
     deleteAllImages: () => deletePaths([getDirectory()]),

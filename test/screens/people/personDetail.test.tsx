@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { createFakes } from '../../createFakes';
 import { advanceTime, renderApp } from '../../renderApp';
-import { fillField, pressButtons } from '../../screenActions';
+import { fillField, pressButtons, waitUntilSettled } from '../../screenActions';
 
 async function openPerson() {
   const fakes = createFakes();
@@ -37,6 +38,22 @@ test('deleting a photo removes its cached files', async () => {
 
   await pressButtons('Delete', 'Delete');
   expect(listCachedPaths()).not.toContain(imageRef);
+});
+
+test('pull to refresh downloads a photo that failed to load', async () => {
+  const fakes = createFakes();
+  const { faces } = fakes.account.addPerson({ name: 'Ana Test', faceCount: 1 });
+  const downloadSpy = jest
+    .spyOn(fakes.device.platform.files, 'downloadFile')
+    .mockResolvedValue(500);
+  await renderApp({ fakes });
+  await pressButtons('Ana Test');
+  downloadSpy.mockRestore();
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!, 'refresh');
+  await waitUntilSettled();
+
+  expect([...fakes.device.storedFiles.keys()].join()).toContain(faces[0].imageRef);
 });
 
 test('cancelling Delete Person deletes nothing', async () => {

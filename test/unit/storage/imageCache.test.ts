@@ -4,14 +4,17 @@ import { createFakes } from '../../createFakes';
 
 function createCacheWithImage() {
   const { api, account, device } = createFakes();
-  const session = api.createSession(account);
+  const getSession = jest.fn().mockReturnValue(api.createSession(account));
+  const onUnauthorized = jest.fn();
   const cache = createImageCache({
     files: device.platform.files,
     baseUrl: api.baseUrl,
-    getSession: () => session,
+    getSession,
+    isOnline: () => true,
+    onUnauthorized,
   });
   const { imageRef } = account.addPerson({ faceCount: 1 }).faces[0];
-  return { api, device, cache, imageRef };
+  return { api, account, device, cache, imageRef, getSession, onUnauthorized };
 }
 
 test('simultaneous and later loads share one download', async () => {
@@ -42,8 +45,21 @@ test('a failed download is tried again', async () => {
   const { api, cache, imageRef } = createCacheWithImage();
   api.failNext('getImage');
 
-  expect(await cache.loadImage(imageRef, 'full')).toEqual({ status: 'unavailable' });
+  expect(await cache.loadImage(imageRef, 'full')).toEqual({ status: 'failed' });
   expect(await cache.loadImage(imageRef, 'full')).toMatchObject({ status: 'ready' });
+});
+
+test('a late 401 for an earlier token does not end the current session', async () => {
+  const { api, account, cache, imageRef, getSession, onUnauthorized } = createCacheWithImage();
+  account.tokens.clear();
+  const releaseResponse = api.deferNext('getImage');
+  const load = cache.loadImage(imageRef, 'full');
+  await new Promise(setImmediate);
+  getSession.mockReturnValue(api.createSession(account));
+  releaseResponse();
+  await load;
+
+  expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
 test('a download that ends after the deletion request leaves no file', async () => {
@@ -57,6 +73,19 @@ test('a download that ends after the deletion request leaves no file', async () 
 
   expect(device.storedFiles.size).toBe(0);
   expect(cache.getImageState(imageRef, 'full')).toBeUndefined();
+});
+
+test('a deletion removes stored files while a download is still running', async () => {
+  const { api, device, cache, imageRef } = createCacheWithImage();
+  await cache.loadImage(imageRef, 'thumbnail');
+  api.deferNext('getImage');
+  void cache.loadImage(imageRef, 'full');
+  await new Promise(setImmediate);
+
+  void cache.deleteCacheRoot();
+  await new Promise(setImmediate);
+
+  expect(device.storedFiles.size).toBe(0);
 });
 
 test('trimming deletes the oldest files over the limit', async () => {
