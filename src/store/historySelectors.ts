@@ -14,12 +14,20 @@ export function selectListedFilters(state: StoreState) {
   return operationsApi.util.selectCachedArgsForQuery(state, 'listOperations');
 }
 
+function selectListQueries(state: StoreState) {
+  return selectListedFilters(state).map(filter =>
+    operationsApi.endpoints.listOperations.select(filter)(state),
+  );
+}
+
+export function selectHasPendingList(state: StoreState): boolean {
+  return selectListQueries(state).some(query => query.isLoading);
+}
+
 /** The entries of every History page in memory, which can be older than the offline ones. */
 export function selectListedOperations(state: StoreState): Operation[] {
-  return selectListedFilters(state)
-    .flatMap(
-      filter => operationsApi.endpoints.listOperations.select(filter)(state).data?.pages ?? [],
-    )
+  return selectListQueries(state)
+    .flatMap(query => query.data?.pages ?? [])
     .flatMap(page => page.items);
 }
 

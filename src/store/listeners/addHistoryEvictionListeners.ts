@@ -7,6 +7,7 @@ import { peopleApi } from '../api/peopleApi';
 import { isOperationDeletion, isPersonDeletion } from '../deletionMatchers';
 import {
   selectAccountId,
+  selectHasPendingList,
   selectListedFilters,
   selectListedOperations,
   selectOfflineOperations,
@@ -68,7 +69,11 @@ export function addHistoryEvictionListeners(startListening: StartListening): voi
 
   startListening({
     matcher: isOperationDeletion,
-    effect: async ({ meta }, { dispatch }) => {
+    effect: async ({ meta }, { dispatch, getState }) => {
+      // The response to a request that preceded the deletion restores the entry.
+      if (selectHasPendingList(getState())) {
+        dispatch(operationsApi.util.invalidateTags(['Operations']));
+      }
       const { operationId } = meta.arg.originalArgs;
       const operations = dispatch(evictOperations(({ id }) => id === operationId));
       await dispatch(deleteUnusedFiles(operations));

@@ -48,6 +48,18 @@ test('deleting an open result that no list holds any more erases its photos', as
   expect([...device.storedFiles.keys()]).toEqual([]);
 });
 
+test('a result that arrives after its deletion is not kept', async () => {
+  const fakes = createFakes();
+  const releaseResponse = fakes.api.deferNext('getOperation');
+  await openResult(buildAnalyzeOperation(), fakes);
+  await pressButtons('Delete result', 'Delete');
+
+  releaseResponse();
+  await waitUntilSettled();
+
+  expect(readDeviceData(fakes)).not.toMatch(OPERATION_DATA);
+});
+
 test('cancelling the confirmation deletes nothing', async () => {
   const { account } = await openResult(buildVerifyOperation());
 

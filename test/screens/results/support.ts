@@ -1,7 +1,11 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import type { Operation } from '../../../src/types/api';
 import { createFakes, type Fakes } from '../../createFakes';
-import { buildRecognizedFace, buildRecognizeOperation } from '../../factories';
+import {
+  buildRecognizedFace,
+  buildRecognizeOperation,
+  buildVerifyOperation,
+} from '../../factories';
 import { renderApp } from '../../renderApp';
 import { fillField, pressButtons, waitUntilSettled } from '../../screenActions';
 
@@ -69,4 +73,8 @@ export async function openMatchedPerson() {
   await pressButtons(/^Ana Test, 75%/);
   expect(readDeviceData(fakes)).toContain('Ana Test');
   return fakes;
+}
+
+export function buildVerifications(count: number) {
+  return Array.from({ length: count }, () => buildVerifyOperation());
 }
