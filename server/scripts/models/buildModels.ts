@@ -7,7 +7,9 @@ import { buildAttributeModels } from '../attribute-models/buildAttributeModels.j
 import { convertGraphModel, type ModelSignature } from './convertGraphModel.js';
 import { GraphBuilder } from './GraphBuilder.js';
 import { getPackageFilePath } from './packageFiles.js';
+import { pruneChannels } from './pruneChannels.js';
 import { replacePRelu } from './replacePRelu.js';
+import { rewriteGraph } from './rewriteGraph.js';
 
 const HUMAN_MODELS: Record<string, ModelSignature> = {
   blazeface: {
@@ -45,7 +47,7 @@ function writeModelFile(fileName: string, content: Uint8Array | string): void {
 }
 
 function writeModel(name: string, encodedModel: Uint8Array): void {
-  writeModelFile(`${name}.onnx`, replacePRelu(encodedModel));
+  writeModelFile(`${name}.onnx`, rewriteGraph(encodedModel, pruneChannels, replacePRelu));
 }
 
 /** The cosine distance between every query and every gallery row, all of unit length. */

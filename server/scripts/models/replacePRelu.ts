@@ -1,16 +1,14 @@
 import onnxProto from 'onnx-proto';
+import { readInitializer, type Graph } from './rewriteGraph.js';
 
 const { onnx } = onnxProto;
 
 /**
- * Rewrites each PRelu of an encoded model as x + (1 − slope) × Relu(−x), with 1 × 1 depthwise
- * convolutions as the multiplications. The result is the same, but ONNX Runtime has vectorised,
- * fused kernels for these operators and none for PRelu, which otherwise takes half of a run.
+ * Rewrites each PRelu as x + (1 − slope) × Relu(−x), with 1 × 1 depthwise convolutions as the
+ * multiplications. The result is the same, but ONNX Runtime has vectorised, fused kernels for these
+ * operators and none for PRelu, which otherwise takes half of a run.
  */
-export function replacePRelu(encodedModel: Uint8Array): Uint8Array {
-  const model = onnx.ModelProto.decode(encodedModel);
-  const graph = new onnx.GraphProto(model.graph ?? {});
-
+export function replacePRelu(graph: Graph): void {
   function createScaleNode(input: string, factors: number[], output: string) {
     const name = `${output}_factors`;
     graph.initializer.push({
@@ -23,13 +21,6 @@ export function replacePRelu(encodedModel: Uint8Array): Uint8Array {
     return { opType: 'Conv', input: [input, name], output: [output], attribute: [group] };
   }
 
-  function readSlopes(name: string): number[] {
-    const rawData = graph.initializer.find(tensor => tensor.name === name)?.rawData;
-    if (!rawData?.length)
-      throw new Error(`PRelu slope ${name} is not an initializer with raw data`);
-    return [...new Float32Array(new Uint8Array(rawData).buffer)];
-  }
-
   const slopeNames = new Set<string | null | undefined>();
   graph.node = graph.node.flatMap(node => {
     if (node.opType !== 'PRelu') return [node];
@@ -37,7 +28,7 @@ export function replacePRelu(encodedModel: Uint8Array): Uint8Array {
       input: [input, slopeName],
       output: [output],
     } = new onnx.NodeProto(node);
-    const slopes = readSlopes(slopeName);
+    const slopes = [...readInitializer(graph, slopeName).values];
     slopeNames.add(slopeName);
     const [negated, rectified, correction] = ['negated', 'rectified', 'correction'].map(
       suffix => `${output}_${suffix}`,
@@ -58,6 +49,4 @@ export function replacePRelu(encodedModel: Uint8Array): Uint8Array {
     ];
   });
   graph.initializer = graph.initializer.filter(({ name }) => !slopeNames.has(name));
-  model.graph = graph;
-  return onnx.ModelProto.encode(model).finish();
 }

@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { GraphBuilder } from '../../scripts/models/GraphBuilder.js';
-import { addChannelPadding } from '../../scripts/models/layers.js';
+import { addChannelPadding, addConvolution } from '../../scripts/models/layers.js';
+import { pruneChannels } from '../../scripts/models/pruneChannels.js';
 import { replacePRelu } from '../../scripts/models/replacePRelu.js';
+import { rewriteGraph } from '../../scripts/models/rewriteGraph.js';
 import { getMeshTriangles } from '../../src/vision/meshTriangles.js';
 import { onnxRuntime } from '../../src/vision/models.js';
 
@@ -15,6 +17,48 @@ async function runEncodedModel(model: Uint8Array, values: number[]) {
   return [...output.data];
 }
 
+/** Expands to 16 channels, filters each, and sums the odd ones. Returns the filtered tensor too. */
+function createBottleneckGraph() {
+  const graph = new GraphBuilder();
+  const createWeight = (shape, getValue = index => index - 7) => ({
+    shape,
+    values: new Float32Array(shape.reduce((product, size) => product * size)).map((_, index) =>
+      getValue(index),
+    ),
+  });
+  const expanded = addConvolution(graph, graph.addInput('input', INPUT_SHAPE), {
+    filter: createWeight([1, 1, 3, 16]),
+    bias: createWeight([16]),
+  });
+  const filtered = addConvolution(graph, graph.addNode('Relu', [expanded]), {
+    filter: createWeight([1, 1, 16, 1]),
+    isDepthwise: true,
+  });
+  const oddChannelFilter = createWeight([1, 1, 16, 1], index => index % 2);
+  graph.addOutput('output', addConvolution(graph, filtered, { filter: oddChannelFilter }));
+  return { graph, filtered };
+}
+
+describe('pruneChannels', () => {
+  it('shrinks a model without changing its output', async () => {
+    const model = createBottleneckGraph().graph.encodeModel('test');
+    const input = [1, 2, 3, 4, 5, 6];
+
+    const prunedModel = rewriteGraph(model, pruneChannels);
+
+    expect(prunedModel.length).toBeLessThan(model.length);
+    expect(await runEncodedModel(prunedModel, input)).toEqual(await runEncodedModel(model, input));
+  });
+
+  it('keeps the channels of a tensor that has a second reader', () => {
+    const { graph, filtered } = createBottleneckGraph();
+    graph.addOutput('features', filtered);
+    const model = graph.encodeModel('test');
+
+    expect(rewriteGraph(model, pruneChannels)).toEqual(model);
+  });
+});
+
 describe('the model build', () => {
   it('replaces PRelu with an equivalent for slopes below 0, below 1 and above 1', async () => {
     const graph = new GraphBuilder();
@@ -25,7 +69,7 @@ describe('the model build', () => {
     );
 
     const output = await runEncodedModel(
-      replacePRelu(graph.encodeModel('test')),
+      rewriteGraph(graph.encodeModel('test'), replacePRelu),
       [-4, 4, -4, 4, -4, 4],
     );
 
