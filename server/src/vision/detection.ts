@@ -21,6 +21,8 @@ export interface DetectionOptions {
   skipFallbackPasses?: boolean;
 }
 
+/** A candidate whose first fit is less probable than this is never confirmed by the second. */
+const MIN_COARSE_MESH_PROBABILITY = 0.01;
 const MIN_MESH_PROBABILITY = 0.999;
 /** A mesh that is fitted the wrong way up rarely reaches this probability. */
 const CERTAIN_MESH_PROBABILITY = 1 - 1e-6;
@@ -82,8 +84,10 @@ async function confirmCandidate(
   { square, score }: Candidate,
   { minMeshProbability = MIN_MESH_PROBABILITY, skipFallbackPasses }: DetectionOptions,
 ): Promise<Mesh | null> {
-  // The mesh's own square frames the face better than the detector's, so a second fit is closer.
   const coarseMesh = await fitMesh(image, square);
+  if (coarseMesh.probability < MIN_COARSE_MESH_PROBABILITY) return null;
+
+  // The mesh's own square frames the face better than the detector's, so a second fit is closer.
   const mesh = await fitMesh(image, coarseMesh.square);
   const confirmingMeshes = score >= PROBABLE_DETECTOR_SCORE ? [coarseMesh, mesh] : [mesh];
   if (confirmingMeshes.every(({ probability }) => probability < minMeshProbability)) return null;
