@@ -1,7 +1,6 @@
 import type { RgbImage } from './decoding.js';
 import { calculateOverlap, mapCropToImage, rotatePoint, type RotatedSquare } from './geometry.js';
-import { runModel } from './models.js';
-import { sampleTensor } from './sampling.js';
+import { runModelOnCrop } from './inference.js';
 import type { Box } from './types.js';
 
 /** A region that the detector scores as a possible face. The mesh model confirms or rejects it. */
@@ -30,16 +29,13 @@ const OFFSETS_PER_ANCHOR = 16;
 /** Runs BlazeFace on `view` of the image. Returns the highest score first, in image coordinates. */
 export async function findCandidates(image: RgbImage, view: DetectorView): Promise<Candidate[]> {
   const { crop, width, height, scale } = createViewCrop(image, view);
-  const outputs = await runModel(
-    'blazeface',
-    sampleTensor(image, crop, {
-      width,
-      height,
-      channelOrder: 'rgb',
-      mean: 127.5,
-      scale: 1 / 127.5,
-    }),
-  );
+  const outputs = await runModelOnCrop('blazeface', image, crop, {
+    width,
+    height,
+    channelOrder: 'rgb',
+    mean: 127.5,
+    scale: 1 / 127.5,
+  });
 
   function decodeLayer(layer: typeof FINE_LAYER, logits: Float32Array, offsets: Float32Array) {
     const columnCount = width / layer.stride;

@@ -2,8 +2,8 @@ import type { RgbImage } from './decoding.js';
 import { calculateCentroid, fitSquareCrop, mirrorCrop, type Crop, type Point } from './geometry.js';
 import { LANDMARK } from './landmarks.js';
 import { EMBEDDING_LENGTH } from './matching.js';
-import { runModel } from './models.js';
-import { sampleTensor, type TensorFormat } from './sampling.js';
+import { runModelOnCrop } from './inference.js';
+import type { TensorFormat } from './sampling.js';
 
 const INPUT_SIZE = 112;
 const INPUT_FORMAT: TensorFormat = {
@@ -68,7 +68,7 @@ function createAlignedCrop(landmarks: Point[]): Crop {
 async function embedCrops(image: RgbImage, crops: Crop[]): Promise<Float32Array> {
   const sum = new Float32Array(EMBEDDING_LENGTH);
   for (const crop of crops) {
-    const { output } = await runModel('fr_feature', sampleTensor(image, crop, INPUT_FORMAT));
+    const { output } = await runModelOnCrop('fr_feature', image, crop, INPUT_FORMAT);
     output.forEach((value, index) => (sum[index] += value));
   }
   return calibrateEmbedding(sum);

@@ -28,11 +28,12 @@ export function stripJpegMetadata(jpeg: Uint8Array): Uint8Array | null {
 
 /** Inside a scan, the marker prefix is followed only by 0 or by a restart marker. */
 function findScanEnd(jpeg: Uint8Array, start: number): number {
-  for (let offset = start; offset < jpeg.length; offset++) {
-    if (jpeg[offset] !== MARKER_PREFIX) continue;
+  let offset = jpeg.indexOf(MARKER_PREFIX, start);
+  while (offset !== -1) {
     const nextByte = jpeg[offset + 1];
     const isRestartMarker = nextByte >= 0xd0 && nextByte <= 0xd7;
     if (nextByte !== 0 && !isRestartMarker) return offset;
+    offset = jpeg.indexOf(MARKER_PREFIX, offset + 1);
   }
   return jpeg.length;
 }

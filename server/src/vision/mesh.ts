@@ -2,8 +2,8 @@ import { computeSigmoid } from './attributes/linearModel.js';
 import type { RgbImage } from './decoding.js';
 import { createSquareCrop, mapCropToImage, type RotatedSquare } from './geometry.js';
 import { calculateFaceSquare, type Landmark } from './landmarks.js';
-import { runModel } from './models.js';
-import { sampleTensor, type TensorFormat } from './sampling.js';
+import { runModelOnCrop } from './inference.js';
+import type { TensorFormat } from './sampling.js';
 
 export interface Mesh {
   /** 468 points. */
@@ -27,10 +27,7 @@ const INPUT_FORMAT: TensorFormat = {
 /** Fits the face mesh to the face that is approximately in `square`. */
 export async function fitMesh(image: RgbImage, square: RotatedSquare): Promise<Mesh> {
   const crop = createSquareCrop(square, CROP_SCALE);
-  const { coordinates, faceLogit } = await runModel(
-    'facemesh',
-    sampleTensor(image, crop, INPUT_FORMAT),
-  );
+  const { coordinates, faceLogit } = await runModelOnCrop('facemesh', image, crop, INPUT_FORMAT);
   const depthScale = (square.size * CROP_SCALE) / INPUT_SIZE;
   const landmarks: Landmark[] = [];
   for (let index = 0; index < coordinates.length; index += 3) {

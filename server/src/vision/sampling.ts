@@ -16,43 +16,51 @@ export interface TensorFormat {
 
 const MAX_SAMPLES_PER_AXIS = 3;
 
-/** Resamples `crop` bilinearly into an NCHW tensor. Pixels outside the image are black. */
-export function sampleTensor(image: RgbImage, crop: Crop, format: TensorFormat): Tensor {
+/**
+ * Resamples `crop` bilinearly into an NCHW tensor, overwriting `planes`. Pixels outside the image
+ * are black.
+ */
+export function sampleTensor(
+  image: RgbImage,
+  crop: Crop,
+  format: TensorFormat,
+  planes: Float32Array = new Float32Array(3 * format.width * format.height),
+): Tensor {
   const { width, height, channelOrder, mean, scale, antialias } = format;
   const planeSize = width * height;
   const reduction = Math.hypot(crop.xAxis.x, crop.xAxis.y) / width;
   const samplesPerAxis = antialias ? clampValue(Math.round(reduction), 1, MAX_SAMPLES_PER_AXIS) : 1;
 
-  const planes = new Float32Array(3 * planeSize);
+  for (let channel = 0; channel < 3; channel++) {
+    const blackValue = 0 - (typeof mean === 'number' ? mean : mean[channel]) * scale;
+    planes.fill(blackValue, channel * planeSize, (channel + 1) * planeSize);
+  }
   for (let row = 0; row < samplesPerAxis; row++) {
     for (let column = 0; column < samplesPerAxis; column++) {
       const origin = mapCropToImage(crop, {
         x: (column + 0.5) / samplesPerAxis / width,
         y: (row + 0.5) / samplesPerAxis / height,
       });
-      accumulateSamples(image, { ...crop, origin }, format, planes);
+      accumulateSamples(image, { ...crop, origin }, format, scale / samplesPerAxis ** 2, planes);
     }
   }
 
   const data = channelOrder === 'gray' ? convertToGray(planes) : planes;
-  const channelCount = data.length / planeSize;
-  const gain = scale / samplesPerAxis ** 2;
-  for (let channel = 0; channel < channelCount; channel++) {
-    const offset = (typeof mean === 'number' ? mean : mean[channel]) * scale;
-    for (let index = channel * planeSize; index < (channel + 1) * planeSize; index++) {
-      data[index] = data[index] * gain - offset;
-    }
-  }
-  return { data, shape: [1, channelCount, height, width] };
+  return { data, shape: [1, data.length / planeSize, height, width] };
 }
 
-/** Adds one sample to each value of `planes`. The first sample is at the origin of `grid`. */
+/** Adds `gain` × one sample to each value of `planes`. The first sample is at the origin of `grid`. */
 function accumulateSamples(
   { pixels, width: imageWidth, height: imageHeight }: RgbImage,
   grid: Crop,
   { width, height, channelOrder }: TensorFormat,
+  gain: number,
   planes: Float32Array,
 ): void {
+  // Interpolation reads a block of 2 × 2 pixels.
+  if (imageWidth < 2 || imageHeight < 2) return;
+  const pixelView = new DataView(pixels.buffer, pixels.byteOffset, pixels.byteLength);
+  const rowStride = 3 * imageWidth;
   const planeSize = width * height;
   const redPlane = channelOrder === 'bgr' ? 2 * planeSize : 0;
   const greenPlane = planeSize;
@@ -61,40 +69,49 @@ function accumulateSamples(
   const stepY = grid.xAxis.y / width;
 
   for (let row = 0; row < height; row++) {
-    let { x, y } = mapCropToImage(grid, { x: 0, y: row / height });
+    let x = grid.origin.x + (row / height) * grid.yAxis.x;
+    let y = grid.origin.y + (row / height) * grid.yAxis.y;
     for (let index = row * width; index < (row + 1) * width; index++, x += stepX, y += stepY) {
       if (!(x >= 0 && y >= 0 && x < imageWidth && y < imageHeight)) continue;
-      const sourceX = x > 0.5 ? x - 0.5 : 0;
-      const sourceY = y > 0.5 ? y - 0.5 : 0;
-      const left = sourceX | 0;
-      const top = sourceY | 0;
-      const weightX = sourceX - left;
-      const weightY = sourceY - top;
-      const topLeft = (top * imageWidth + left) * 3;
-      const topRight = left + 1 < imageWidth ? topLeft + 3 : topLeft;
-      const rowOffset = top + 1 < imageHeight ? 3 * imageWidth : 0;
-      const bottomLeft = topLeft + rowOffset;
-      const bottomRight = topRight + rowOffset;
-      const bottomRightWeight = weightX * weightY;
-      const bottomLeftWeight = weightY - bottomRightWeight;
-      const topRightWeight = weightX - bottomRightWeight;
-      const topLeftWeight = 1 - weightY - topRightWeight;
-      // A loop over the three channels is markedly slower.
+      let left = (x - 0.5) | 0;
+      let top = (y - 0.5) | 0;
+      let weightX = x > 0.5 ? x - 0.5 - left : 0;
+      let weightY = y > 0.5 ? y - 0.5 - top : 0;
+      if (left === imageWidth - 1) {
+        left--;
+        weightX = 1;
+      }
+      if (top === imageHeight - 1) {
+        top--;
+        weightY = 1;
+      }
+      const bottomRightWeight = gain * weightX * weightY;
+      const bottomLeftWeight = gain * weightY - bottomRightWeight;
+      const topRightWeight = gain * weightX - bottomRightWeight;
+      const topLeftWeight = gain - gain * weightY - topRightWeight;
+
+      // One 32-bit read for each pixel, with red in the lowest byte, is faster than three reads.
+      const offset = top * rowStride + 3 * left;
+      const topLeft = pixelView.getInt32(offset, true);
+      const topRight = pixelView.getInt32(offset + 2, true) >> 8;
+      const bottomLeft = pixelView.getInt32(offset + rowStride, true);
+      const bottomRight = pixelView.getInt32(offset + rowStride + 2, true) >> 8;
+      // A loop or a function for the three channels is markedly slower.
       planes[redPlane + index] +=
-        pixels[topLeft] * topLeftWeight +
-        pixels[topRight] * topRightWeight +
-        pixels[bottomLeft] * bottomLeftWeight +
-        pixels[bottomRight] * bottomRightWeight;
+        (topLeft & 0xff) * topLeftWeight +
+        (topRight & 0xff) * topRightWeight +
+        (bottomLeft & 0xff) * bottomLeftWeight +
+        (bottomRight & 0xff) * bottomRightWeight;
       planes[greenPlane + index] +=
-        pixels[topLeft + 1] * topLeftWeight +
-        pixels[topRight + 1] * topRightWeight +
-        pixels[bottomLeft + 1] * bottomLeftWeight +
-        pixels[bottomRight + 1] * bottomRightWeight;
+        ((topLeft >> 8) & 0xff) * topLeftWeight +
+        ((topRight >> 8) & 0xff) * topRightWeight +
+        ((bottomLeft >> 8) & 0xff) * bottomLeftWeight +
+        ((bottomRight >> 8) & 0xff) * bottomRightWeight;
       planes[bluePlane + index] +=
-        pixels[topLeft + 2] * topLeftWeight +
-        pixels[topRight + 2] * topRightWeight +
-        pixels[bottomLeft + 2] * bottomLeftWeight +
-        pixels[bottomRight + 2] * bottomRightWeight;
+        ((topLeft >> 16) & 0xff) * topLeftWeight +
+        ((topRight >> 16) & 0xff) * topRightWeight +
+        ((bottomLeft >> 16) & 0xff) * bottomLeftWeight +
+        ((bottomRight >> 16) & 0xff) * bottomRightWeight;
     }
   }
 }

@@ -1,8 +1,8 @@
 import type { RgbImage } from '../decoding.js';
 import { createSquareCrop, mirrorCrop } from '../geometry.js';
 import type { Mesh } from '../mesh.js';
-import { runModel } from '../models.js';
-import { sampleTensor, type TensorFormat } from '../sampling.js';
+import { runModelOnCrop } from '../inference.js';
+import type { TensorFormat } from '../sampling.js';
 import type { AnalyzedFace } from '../types.js';
 import { FACE_API_FORMAT, runModelWithMirror } from './inference.js';
 import { computeLogit, predictProbability, type LinearModel } from './linearModel.js';
@@ -43,9 +43,11 @@ export async function runAgeGenderModels(
   { square }: Mesh,
 ): Promise<AgeGenderOutputs> {
   const headCrop = createSquareCrop(square, FACERES_CROP_SCALE, FACERES_CROP_SHIFT_Y);
-  const { ageProbabilities, maleProbability } = await runModel(
+  const { ageProbabilities, maleProbability } = await runModelOnCrop(
     'faceres',
-    sampleTensor(image, headCrop, FACERES_FORMAT),
+    image,
+    headCrop,
+    FACERES_FORMAT,
   );
   const { age, genderLogits } = await runModelWithMirror(
     'age_gender',
@@ -59,7 +61,7 @@ export async function runAgeGenderModels(
   const tightCrop = createSquareCrop(square, TIGHT_CROP_SCALE);
   const wideCrop = mirrorCrop(createSquareCrop(square, WIDE_CROP_SCALE));
   for (const crop of [tightCrop, wideCrop]) {
-    const outputs = await runModel('age_gender', sampleTensor(image, crop, FACE_API_FORMAT));
+    const outputs = await runModelOnCrop('age_gender', image, crop, FACE_API_FORMAT);
     maleLogits.push(getMaleLogit(outputs.genderLogits));
   }
   return { ageProbabilities, regressedAge: age[0], maleLogits };

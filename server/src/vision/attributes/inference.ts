@@ -1,7 +1,7 @@
 import type { RgbImage } from '../decoding.js';
 import { mirrorCrop, type Crop } from '../geometry.js';
-import { runModel } from '../models.js';
-import { sampleTensor, type TensorFormat } from '../sampling.js';
+import { runModelOnCrop } from '../inference.js';
+import type { TensorFormat } from '../sampling.js';
 
 /** Input of the age_gender and face_expression models. */
 export const FACE_API_FORMAT: TensorFormat = {
@@ -20,8 +20,8 @@ export async function runModelWithMirror(
   crop: Crop,
   format: TensorFormat,
 ): Promise<Record<string, Float32Array>> {
-  const outputs = await runModel(modelName, sampleTensor(image, crop, format));
-  const mirroredOutputs = await runModel(modelName, sampleTensor(image, mirrorCrop(crop), format));
+  const outputs = await runModelOnCrop(modelName, image, crop, format);
+  const mirroredOutputs = await runModelOnCrop(modelName, image, mirrorCrop(crop), format);
   return Object.fromEntries(
     Object.entries(outputs).map(([name, values]) => [
       name,

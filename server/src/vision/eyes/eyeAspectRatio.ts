@@ -9,8 +9,8 @@ import {
 } from '../geometry.js';
 import { LANDMARK } from '../landmarks.js';
 import type { Mesh } from '../mesh.js';
-import { runModel } from '../models.js';
-import { sampleTensor, type TensorFormat } from '../sampling.js';
+import { runModelOnCrop } from '../inference.js';
+import type { TensorFormat } from '../sampling.js';
 import type { Side } from '../types.js';
 import { MIN_OPEN_EAR } from './thresholds.js';
 
@@ -64,7 +64,7 @@ export async function measureEyes(image: RgbImage, face: Mesh): Promise<EyeAspec
 
 async function measureEye(image: RgbImage, face: Mesh, side: Side, framing: EyeFraming) {
   const crop = createEyeCrop(face, side, framing);
-  const { coordinates } = await runModel('iris', sampleTensor(image, crop, INPUT_FORMAT));
+  const { coordinates } = await runModelOnCrop('iris', image, crop, INPUT_FORMAT);
   return calculateEyeAspectRatio(
     CONTOUR_INDICES.map(index => ({ x: coordinates[3 * index], y: coordinates[3 * index + 1] })),
   );

@@ -1,8 +1,8 @@
 import type { RgbImage } from '../decoding.js';
 import type { DetectedFace } from '../detection.js';
 import { createSquareCrop, mirrorCrop, type Crop } from '../geometry.js';
-import { runModel } from '../models.js';
-import { sampleTensor, type TensorFormat } from '../sampling.js';
+import { runModelOnCrop } from '../inference.js';
+import type { TensorFormat } from '../sampling.js';
 import type { Box } from '../types.js';
 import { extractColorFeatures } from './colorFeatures.js';
 import { extractFrequencyFeatures } from './frequencyFeatures.js';
@@ -50,7 +50,7 @@ async function calculateModelLogit(image: RgbImage, box: Box): Promise<number> {
 }
 
 async function classifyCrop(image: RgbImage, crop: Crop): Promise<number> {
-  const { output } = await runModel('fr_liveness', sampleTensor(image, crop, MODEL_INPUT_FORMAT));
+  const { output } = await runModelOnCrop('fr_liveness', image, crop, MODEL_INPUT_FORMAT);
   const [liveLogit, firstSpoofLogit, secondSpoofLogit] = output;
   return liveLogit - Math.log(Math.exp(firstSpoofLogit) + Math.exp(secondSpoofLogit));
 }
