@@ -1,4 +1,5 @@
 import { Toast } from 'toastify-react-native';
+import { isAbortError } from '../services/api/apiError';
 import { getErrorMessage } from '../services/api/errorMessages';
 
 const FAILURE_VISIBILITY_MS = 5000;
@@ -12,6 +13,9 @@ export function showFailureToast(title: string, advice?: string): void {
 }
 
 export function showRequestErrorToast(error: unknown): void {
+  if (isAbortError(error)) {
+    return;
+  }
   const { title, advice } = getErrorMessage(error);
   showFailureToast(title, advice);
 }

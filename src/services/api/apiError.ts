@@ -18,6 +18,13 @@ function isTimeoutError({ code, request }: AxiosError): boolean {
   return code === AxiosError.ECONNABORTED || request?.responseText === 'timeout';
 }
 
+/** RTK Query rejects a running request with this error when the session ends. */
+export function isAbortError(error: unknown): boolean {
+  return (
+    typeof error === 'object' && error !== null && 'name' in error && error.name === 'AbortError'
+  );
+}
+
 export function toApiError(error: unknown): ApiError {
   if (isApiError(error)) {
     return error;

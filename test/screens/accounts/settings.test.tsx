@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../renderApp';
-import { fillField, findButton, openScreen, pressButtons, user } from '../../screenActions';
+import {
+  fillField,
+  findButton,
+  openScreen,
+  pressButtons,
+  user,
+  waitUntilSettled,
+} from '../../screenActions';
 
 test('the match threshold is shown', async () => {
   await openScreen(['Settings']);
@@ -25,6 +32,24 @@ test('the wink switch reverts when the server fails', async () => {
 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   expect(screen.getByRole('switch')).toBeChecked();
+});
+
+test('a 401 for the wink switch says that the session has ended', async () => {
+  const { account } = await openScreen(['Settings']);
+  account.tokens.clear();
+  await user.press(screen.getByRole('switch'));
+  await waitUntilSettled();
+
+  expect(screen.getByText('Your session has ended')).toBeOnTheScreen();
+});
+
+test('signing out while the wink switch is saving reports no error', async () => {
+  const { api } = await openScreen(['Settings']);
+  api.deferNext('updateAccount');
+  await user.press(screen.getByRole('switch'));
+  await pressButtons('Sign out');
+
+  expect(screen.queryByText('Something went wrong')).toBeNull();
 });
 
 test('a wrong password does not delete the account', async () => {
