@@ -6,8 +6,8 @@ import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-/** SQLite waits for a lock on the main thread, so a backup's read lock must not hold it for long. */
-const BUSY_TIMEOUT_MS = 100;
+/** How long a statement waits for a lock that another process holds. */
+export const BUSY_TIMEOUT_MS = 5000;
 
 export type Database = ReturnType<typeof openDatabase>;
 

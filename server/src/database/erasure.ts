@@ -1,12 +1,18 @@
-import type { Database } from './connection.js';
+import { BUSY_TIMEOUT_MS, type Database } from './connection.js';
 import { vacuumRequests } from './schema.js';
 
 /**
  * Must follow every erasure. `secure_delete` zeroes deleted rows in the database file, and this
  * checkpoint discards the older page copies in the WAL. It has no effect while a backup reads.
  */
-export function truncateWal(database: Database): void {
-  database.$client.pragma('wal_checkpoint(TRUNCATE)');
+export function truncateWal({ $client: connection }: Database): void {
+  // Waiting for the backup would block the main thread.
+  connection.pragma('busy_timeout = 0');
+  try {
+    connection.pragma('wal_checkpoint(TRUNCATE)');
+  } finally {
+    connection.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
+  }
 }
 
 /** Page splits leave copies of rows and index keys that only VACUUM removes. */
