@@ -55,33 +55,38 @@ export class Gallery {
 
   async compareEmbeddings(embeddings: Float32Array[]): Promise<GalleryComparison[]> {
     const rowCount = this.facesByRow.length;
-    const distances = await calculateDistanceMatrix(
-      Float32Array.from(embeddings.flatMap(embedding => [...embedding])),
+    const queries = new Float32Array(embeddings.length * EMBEDDING_LENGTH);
+    embeddings.forEach((embedding, index) => queries.set(embedding, index * EMBEDDING_LENGTH));
+    const distanceMatrix = await calculateDistanceMatrix(
+      queries,
       this.matrix.subarray(0, rowCount * EMBEDDING_LENGTH),
     );
 
     return embeddings.map((embedding, index) => {
-      // A face that was enrolled after the matrix product has no entry in `distances`.
-      const getDistance = (row: number) =>
-        row < rowCount
-          ? distances[index * rowCount + row]
-          : calculateDistance(this.getRow(row), embedding);
+      const distances = distanceMatrix.subarray(index * rowCount, (index + 1) * rowCount);
       return {
-        findNearestFace: includesPerson => this.findNearestFace(getDistance, includesPerson),
+        findNearestFace: includesPerson =>
+          this.findNearestFace(embedding, distances, includesPerson),
       };
     });
   }
 
   private findNearestFace(
-    getDistance: (row: number) => number,
+    embedding: Float32Array,
+    distances: Float32Array,
     includesPerson: (personId: string) => boolean = () => true,
   ): NearestFace | undefined {
     let nearest: NearestFace | undefined;
+    let minDistance = Infinity;
     for (let row = 0; row < this.facesByRow.length; row++) {
+      // A face that was enrolled after the matrix product has no entry in `distances`.
+      const distance =
+        row < distances.length ? distances[row] : calculateDistance(this.getRow(row), embedding);
+      if (distance >= minDistance) continue;
       const face = this.facesByRow[row];
-      const distance = getDistance(row);
-      if (face && distance < (nearest?.distance ?? Infinity) && includesPerson(face.personId)) {
+      if (face && includesPerson(face.personId)) {
         nearest = { ...face, distance };
+        minDistance = distance;
       }
     }
     return nearest;

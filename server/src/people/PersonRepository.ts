@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, between, count, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connection.js';
 import {
   createPage,
@@ -9,6 +9,7 @@ import {
   type PageRequest,
   type SortOrder,
 } from '../database/pagination.js';
+import { equalsPlaceholder } from '../database/placeholders.js';
 import { faces, people } from '../database/schema.js';
 import type { PersonName } from './names.js';
 
@@ -33,10 +34,15 @@ const isPerson = (ownerId: string, personId: string) =>
   and(eq(people.ownerId, ownerId), eq(people.id, personId));
 
 export class PersonRepository {
-  constructor(private readonly database: Database) {}
+  private readonly findPersonQuery;
+
+  constructor(private readonly database: Database) {
+    const hasId = equalsPlaceholder(people.id, 'personId');
+    this.findPersonQuery = this.selectPeople(sql.placeholder('ownerId'), hasId).prepare();
+  }
 
   findPerson(ownerId: string, personId: string): PersonRow | undefined {
-    return this.selectPeople(ownerId, eq(people.id, personId)).get();
+    return this.findPersonQuery.get({ ownerId, personId });
   }
 
   findPersonByUniqueKey(ownerId: string, uniqueKey: string): PersonRow | undefined {
@@ -102,7 +108,7 @@ export class PersonRepository {
   }
 
   /** The face count and the thumbnail (the oldest face) are derived, so they cannot go stale. */
-  private selectPeople(ownerId: string, condition?: SQL) {
+  private selectPeople(ownerId: string | Placeholder, condition?: SQL) {
     const isFaceOfPerson = and(eq(faces.personId, people.id), eq(faces.ownerId, people.ownerId));
     const oldestFaceId = this.database
       .select({ id: faces.id })
