@@ -1,61 +1,59 @@
 import type { ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../config/theme';
+import { useDragToDismiss } from '../hooks/useDragToDismiss';
 import { useEntranceProgress } from '../hooks/useEntranceProgress';
 import { AppText } from './AppText';
 import { ModalOverlay, type ModalControlProps } from './ModalOverlay';
 
 const SLIDE_DISTANCE = 160;
 
-interface SheetPanelProps {
+interface BottomSheetProps extends ModalControlProps {
   title: string;
   /** Takes the whole height and leaves scrolling to a list among the children. */
   isFullHeight?: boolean;
   children: ReactNode;
 }
 
-export function BottomSheet({
-  title,
-  isFullHeight,
-  children,
-  ...modalProps
-}: ModalControlProps & SheetPanelProps) {
+/** Dragging the handle or the title down closes the sheet. Dragging the body scrolls it. */
+export function BottomSheet(sheetProps: BottomSheetProps) {
   return (
-    <ModalOverlay {...modalProps} justifyContent="flex-end">
-      <SheetPanel title={title} isFullHeight={isFullHeight}>
-        {children}
-      </SheetPanel>
+    <ModalOverlay {...sheetProps} justifyContent="flex-end">
+      <SheetPanel {...sheetProps} />
     </ModalOverlay>
   );
 }
 
-function SheetPanel({ title, isFullHeight, children }: SheetPanelProps) {
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
-  const translateY = useEntranceProgress().interpolate({
+function SheetPanel({ title, isFullHeight, isOpen, isBusy, onClose, children }: BottomSheetProps) {
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const drag = useDragToDismiss(isOpen && !isBusy, onClose);
+  const entranceOffsetY = useEntranceProgress().interpolate({
     inputRange: [0, 1],
     outputRange: [SLIDE_DISTANCE, 0],
   });
+  const translateY = Animated.add(entranceOffsetY, drag.offsetY);
 
   return (
     <Animated.View
-      style={[
-        styles.panel,
-        isFullHeight && styles.fullHeight,
-        { paddingBottom, transform: [{ translateY }] },
-      ]}
+      style={[styles.panel, isFullHeight && styles.fullHeight, { transform: [{ translateY }] }]}
     >
-      <View style={styles.handle} />
-      <AppText role="heading" variant="title" isCentered>
-        {title}
-      </AppText>
+      <GestureDetector gesture={drag.gesture}>
+        <View collapsable={false} style={styles.header}>
+          <View style={styles.handle} />
+          <AppText role="heading" variant="title" isCentered>
+            {title}
+          </AppText>
+        </View>
+      </GestureDetector>
       {isFullHeight ? (
-        <View style={[styles.body, styles.fullHeight]}>{children}</View>
+        <View style={[styles.body, styles.fullHeight, { paddingBottom }]}>{children}</View>
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={styles.body}
+          contentContainerStyle={[styles.body, { paddingBottom }]}
         >
           {children}
         </ScrollView>
@@ -69,14 +67,17 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 480,
     flexShrink: 1,
-    gap: spacing.lg,
-    paddingTop: spacing.md,
-    paddingHorizontal: spacing.screen,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.sheet,
   },
   fullHeight: { flex: 1 },
+  header: {
+    gap: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.screen,
+  },
   handle: {
     width: 40,
     height: 4,
@@ -84,5 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.inputBorder,
   },
-  body: { gap: spacing.md },
+  body: { gap: spacing.md, paddingHorizontal: spacing.screen },
 });

@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../config/theme';
 
@@ -9,7 +10,7 @@ export interface ModalControlProps {
   isBusy?: boolean;
   /** It is on the screen. Android opens the keyboard only for an input focused after this. */
   onOpened?(): void;
-  /** The user asked to close it: the backdrop, Cancel or Android's back button. */
+  /** The user asked to close it: the backdrop, Cancel, a drag or Android's back button. */
   onClose(): void;
   /** It has left the screen. iOS can present a picker or another modal only after this. */
   onClosed?(): void;
@@ -57,18 +58,21 @@ export function ModalOverlay({
       onRequestClose={requestClose}
       onDismiss={onClosed}
     >
-      <View
-        style={styles.backdrop}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={requestClose}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={requestClose}
-        style={[styles.content, { justifyContent, paddingTop: insets.top + spacing.md }]}
-      >
-        {children}
-      </KeyboardAvoidingView>
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <View
+          style={styles.backdrop}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={requestClose}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          onAccessibilityEscape={requestClose}
+          style={[styles.content, { justifyContent, paddingTop: insets.top + spacing.md }]}
+        >
+          {children}
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -1,20 +1,13 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing } from 'react-native';
-import { MOTION_DURATION_MS } from '../config/theme';
+import { Animated } from 'react-native';
+import { animateValue } from '../utils/animateValue';
 
-/** A value that moves from 0 to 1 after mounting, and jumps there under Reduce Motion. */
+/** A value that moves from 0 to 1 after mounting. */
 export function useEntranceProgress(): Animated.Value {
   const [progress] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(isReduced =>
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: isReduced ? 0 : MOTION_DURATION_MS,
-        easing: Easing.out(Easing.cubic),
-        useNativeDriver: true,
-      }).start(),
-    );
+    animateValue(progress, 1);
     return () => progress.stopAnimation();
   }, [progress]);
 
