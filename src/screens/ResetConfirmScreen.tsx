@@ -8,20 +8,28 @@ import { ServerButton } from '../components/ServerButton';
 import { RESET_CODE_LENGTH } from '../config/limits';
 import { spacing, typography } from '../config/theme';
 import { useSchemaForm } from '../hooks/useSchemaForm';
+import { hasErrorCode } from '../services/api/apiError';
+import { getErrorMessage } from '../services/api/errorMessages';
 import { useConfirmPasswordResetMutation, useLogInMutation } from '../store/api/accountApi';
 import type { StackScreenProps } from '../types/navigation';
 import { resetConfirmSchema } from '../utils/formSchemas';
 import { showConfirmationToast } from '../utils/toasts';
 
+const isWrongCode = (error: unknown) => hasErrorCode(error, 'INVALID_RESET_CODE');
+
 export function ResetConfirmScreen({ navigation, route }: StackScreenProps<'ResetConfirm'>) {
   const { email } = route.params;
   const [confirmPasswordReset, { error }] = useConfirmPasswordResetMutation();
   const [logIn] = useLogInMutation();
-  const { control, setFocus, submitForm, isSubmitting } = useSchemaForm({
+  const { control, setError, setFocus, submitForm, isSubmitting } = useSchemaForm({
     schema: resetConfirmSchema,
     defaultValues: { code: '', password: '' },
     onSubmit: async ({ code, password }) => {
       const resetResult = await confirmPasswordReset({ email, code, password });
+      if (isWrongCode(resetResult.error)) {
+        const { title, advice } = getErrorMessage(resetResult.error);
+        setError('code', { message: `${title}. ${advice}` }, { shouldFocus: true });
+      }
       if (resetResult.error) {
         return;
       }
@@ -57,7 +65,7 @@ export function ResetConfirmScreen({ navigation, route }: StackScreenProps<'Rese
         label="New password"
         onSubmitEditing={submitForm}
       />
-      <RequestErrorNotice error={error} />
+      {!isWrongCode(error) && <RequestErrorNotice error={error} />}
       <ServerButton label="Set new password" onPress={submitForm} isLoading={isSubmitting} />
       <ResendCodeButton email={email} />
     </AuthLayout>
