@@ -1,8 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { typography, type TextTone, type TextVariant } from '../config/theme';
+import { getMaxFontScale, typography, type TextTone, type TextVariant } from '../config/theme';
 import { useToneColor } from './InverseContext';
-
-export const MAX_FONT_SCALE = 2;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,7 +21,7 @@ export function AppText({
   const color = useToneColor(tone);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         typography[variant],

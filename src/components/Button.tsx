@@ -1,5 +1,5 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, sizes, spacing } from '../config/theme';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing } from '../config/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableSurface } from './PressableSurface';
@@ -14,6 +14,7 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Shows progress in the button and ignores presses. */
   isLoading?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,9 +26,12 @@ export function Button({
   isCompact = variant === 'link',
   isDisabled = false,
   isLoading = false,
+  maxFontScale = MAX_FONT_SCALE,
   style,
 }: ButtonProps) {
-  const tone = isDisabled ? 'disabled' : 'primary';
+  // A disabled link has no fill, so it reads as text and needs the contrast of text.
+  const disabledTone = variant === 'link' ? 'tertiary' : 'disabled';
+  const tone = isDisabled ? disabledTone : 'primary';
   return (
     <PressableSurface
       label={label}
@@ -51,6 +55,7 @@ export function Button({
         variant={isCompact ? 'label' : 'bodyStrong'}
         tone={tone}
         isCentered
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

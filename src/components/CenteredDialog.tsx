@@ -12,9 +12,17 @@ export interface CenteredDialogProps extends ModalControlProps {
   title: string;
   message: string;
   children?: ReactNode;
+  /** Stays in view below the scrolling content. */
+  footer: ReactNode;
 }
 
-export function CenteredDialog({ title, message, children, ...modalProps }: CenteredDialogProps) {
+export function CenteredDialog({
+  title,
+  message,
+  children,
+  footer,
+  ...modalProps
+}: CenteredDialogProps) {
   return (
     <ModalOverlay {...modalProps} justifyContent="center">
       <DialogPanel>
@@ -33,6 +41,7 @@ export function CenteredDialog({ title, message, children, ...modalProps }: Cent
           </View>
           {children}
         </ScrollView>
+        <View style={styles.footer}>{footer}</View>
       </DialogPanel>
     </ModalOverlay>
   );
@@ -53,14 +62,16 @@ function DialogPanel({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   panel: {
-    width: '90%',
-    maxWidth: 400,
+    width: '92%',
+    maxWidth: 348,
     flexShrink: 1,
+    overflow: 'hidden',
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.sheet,
   },
-  body: { gap: spacing.lg, padding: spacing.screen },
+  body: { gap: spacing.lg, padding: spacing.screen, paddingBottom: spacing.xs },
+  footer: { gap: spacing.lg, padding: spacing.screen, paddingTop: spacing.md },
   texts: { gap: spacing.sm, paddingTop: spacing.xs },
 });

@@ -1,10 +1,12 @@
+import { useIsOnline } from '../hooks/useIsOnline';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { CenteredDialog, type CenteredDialogProps } from './CenteredDialog';
 import { RequestErrorNotice } from './Notice';
+import { OfflineBanner } from './OfflineBanner';
 import { ServerButton } from './ServerButton';
 
-interface ConfirmDialogProps extends CenteredDialogProps {
+interface ConfirmDialogProps extends Omit<CenteredDialogProps, 'footer'> {
   confirmLabel: string;
   onConfirm(): void;
   isLoading: boolean;
@@ -19,17 +21,17 @@ export function ConfirmDialog({
   isLoading,
   error,
   onClose,
-  children,
   ...dialogProps
 }: ConfirmDialogProps) {
-  return (
-    <CenteredDialog {...dialogProps} isBusy={isLoading} onClose={onClose}>
-      {children}
-      <RequestErrorNotice error={error} />
+  const isOnline = useIsOnline();
+  const footer = (
+    <>
+      {isOnline ? <RequestErrorNotice error={error} /> : <OfflineBanner isInline />}
       <ButtonRow>
         <Button variant="secondary" label="Cancel" onPress={onClose} isDisabled={isLoading} />
         <ServerButton label={confirmLabel} onPress={onConfirm} isLoading={isLoading} />
       </ButtonRow>
-    </CenteredDialog>
+    </>
   );
+  return <CenteredDialog {...dialogProps} footer={footer} isBusy={isLoading} onClose={onClose} />;
 }

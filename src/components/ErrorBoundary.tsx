@@ -1,6 +1,9 @@
 import { Component, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { ScrollContent } from './ScrollContent';
 
 /** Replaces a crashed screen. Restarting remounts the navigator and keeps the session. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
@@ -15,17 +18,23 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
       return this.props.children;
     }
     return (
-      <EmptyState
-        icon="triangle-alert"
-        title="Something went wrong"
-        message="Likeness couldn’t show that screen. Your people and history are safe."
-      >
-        <Button
-          label="Start again"
-          icon="rotate-cw"
-          onPress={() => this.setState({ hasError: false })}
-        />
-      </EmptyState>
+      <SafeAreaView style={styles.screen}>
+        <ScrollContent>
+          <EmptyState
+            icon="triangle-alert"
+            title="Something went wrong"
+            message="Likeness couldn’t show that screen. Your people and history are safe."
+          >
+            <Button
+              label="Start again"
+              icon="rotate-cw"
+              onPress={() => this.setState({ hasError: false })}
+            />
+          </EmptyState>
+        </ScrollContent>
+      </SafeAreaView>
     );
   }
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -33,7 +33,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    // At this width the screen's edge cuts a chip of History's row, which shows that it scrolls.
+    paddingHorizontal: 14,
     borderRadius: radii.pill,
     backgroundColor: colors.control,
   },

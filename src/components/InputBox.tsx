@@ -7,8 +7,15 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { colors, radii, sizes, spacing, textColors, typography } from '../config/theme';
-import { MAX_FONT_SCALE } from './AppText';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  textColors,
+  typography,
+} from '../config/theme';
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -28,7 +35,14 @@ export function InputBox({
 }: InputBoxProps) {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.box, isFocused && styles.focused, boxStyle]}>
+    <View
+      style={[
+        styles.box,
+        trailing === undefined && styles.symmetric,
+        isFocused && styles.focused,
+        boxStyle,
+      ]}
+    >
       {leading}
       <TextInput
         autoCorrect={false}
@@ -63,6 +77,7 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.control,
   },
+  symmetric: { paddingRight: spacing.lg },
   focused: { borderColor: colors.primary },
   input: {
     flex: 1,

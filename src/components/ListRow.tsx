@@ -29,7 +29,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" tone={isDisabled ? 'tertiary' : 'primary'} numberOfLines={2}>
+        <AppText variant="bodyStrong" tone={isDisabled ? 'tertiary' : 'primary'} numberOfLines={3}>
           {title}
         </AppText>
         {subtitle !== undefined && (

@@ -7,14 +7,15 @@ import { InverseContext } from './InverseContext';
 
 export const OFFLINE_MESSAGE = 'No connection';
 
-export function OfflineBanner() {
+/** `isInline` omits the screen margins, inside a dialog or a sheet. */
+export function OfflineBanner({ isInline }: { isInline?: boolean }) {
   const isOnline = useIsOnline();
   if (isOnline) {
     return null;
   }
   return (
     <InverseContext value>
-      <View accessible role="alert" style={styles.banner}>
+      <View accessible role="alert" style={[styles.banner, !isInline && styles.margins]}>
         <Icon name="wifi-off" size={18} />
         <AppText variant="label">{OFFLINE_MESSAGE}</AppText>
       </View>
@@ -28,10 +29,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginHorizontal: spacing.screen,
-    marginBottom: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.image,
     backgroundColor: colors.primary,
   },
+  margins: { marginHorizontal: spacing.screen, marginBottom: spacing.md },
 });

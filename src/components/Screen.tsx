@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../config/theme';
+import { EdgeScrim } from './EdgeScrim';
 import { OfflineBanner } from './OfflineBanner';
 
 interface ScreenProps {
@@ -18,7 +19,10 @@ export function Screen({ header, footer, children }: ScreenProps) {
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
       <OfflineBanner />
-      <View style={styles.body}>{children}</View>
+      <View style={styles.body}>
+        {children}
+        {footer && <EdgeScrim edge="bottom" height={spacing.screen} />}
+      </View>
       {footer && (
         <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
       )}
@@ -29,5 +33,5 @@ export function Screen({ header, footer, children }: ScreenProps) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.screen },
+  footer: { gap: spacing.sm, paddingTop: spacing.xs, paddingHorizontal: spacing.screen },
 });

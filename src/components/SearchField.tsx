@@ -17,7 +17,7 @@ export function SearchField({ value, onChangeText, style }: SearchFieldProps) {
   return (
     <InputBox
       aria-label="Search by name"
-      placeholder="Search by name"
+      placeholder="Search names"
       autoCapitalize="none"
       enterKeyHint="search"
       maxLength={MAX_SEARCH_LENGTH}

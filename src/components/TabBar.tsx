@@ -1,15 +1,13 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Platform, StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, sizes, spacing } from '../config/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, shadows, sizes, spacing } from '../config/theme';
 import { useTabBarLayout } from '../hooks/useTabBarLayout';
 import { usePlatform } from '../platform/PlatformContext';
 import type { TabRoutes } from '../types/navigation';
 import { AppText } from './AppText';
+import { EdgeScrim } from './EdgeScrim';
 import { Icon, type IconName } from './Icon';
 import { PressableSurface } from './PressableSurface';
-
-/** The capsule has a fixed height, as the system's tab bars do. */
-const MAX_LABEL_SCALE = 1.3;
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Home: 'house',
@@ -20,7 +18,7 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { haptics } = usePlatform();
-  const { bottomOffset } = useTabBarLayout();
+  const { bottomOffset, contentPaddingBottom } = useTabBarLayout();
 
   function selectTab({ key, name }: { key: string; name: string }) {
     haptics.triggerHaptic('selection');
@@ -29,33 +27,36 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.capsule, { bottom: bottomOffset }]}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const tone = isSelected ? 'primary' : 'tertiary';
-        return (
-          <PressableSurface
-            key={route.key}
-            // VoiceOver has no trait for the tab role, and would announce plain text.
-            role={Platform.OS === 'ios' ? 'button' : 'tab'}
-            aria-selected={isSelected}
-            label={route.name}
-            onPress={() => selectTab(route)}
-            style={styles.tab}
-          >
-            <Icon name={TAB_ICONS[route.name as keyof TabRoutes]} size={22} tone={tone} />
-            <AppText
-              variant="micro"
-              tone={tone}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
-              numberOfLines={1}
+    <>
+      <EdgeScrim edge="bottom" height={contentPaddingBottom} fadeHeight={sizes.tabBar} />
+      <View role="tablist" style={[styles.capsule, { bottom: bottomOffset }]}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const tone = isSelected ? 'primary' : 'tertiary';
+          return (
+            <PressableSurface
+              key={route.key}
+              // VoiceOver has no trait for the tab role, and would announce plain text.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
+              aria-selected={isSelected}
+              label={route.name}
+              onPress={() => selectTab(route)}
+              style={styles.tab}
             >
-              {route.name}
-            </AppText>
-          </PressableSurface>
-        );
-      })}
-    </View>
+              <Icon name={TAB_ICONS[route.name as keyof TabRoutes]} size={22} tone={tone} />
+              <AppText
+                variant="micro"
+                tone={tone}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                numberOfLines={1}
+              >
+                {route.name}
+              </AppText>
+            </PressableSurface>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

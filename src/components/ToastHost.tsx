@@ -8,7 +8,7 @@ import { InverseContext } from './InverseContext';
 import { Notice } from './Notice';
 
 /** Toasts sit below the header, so that they never cover its buttons. */
-const HEADER_HEIGHT = spacing.sm + sizes.touchTarget + spacing.sm;
+const HEADER_HEIGHT = spacing.sm + sizes.touchTarget + spacing.md;
 const VISIBILITY_MS = 2200;
 
 interface ToastContent {
@@ -48,6 +48,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  container: { maxWidth: '100%', paddingHorizontal: spacing.screen },
+  container: { width: '100%', paddingHorizontal: spacing.screen },
   card: { backgroundColor: colors.primary, boxShadow: shadows.floating },
 });

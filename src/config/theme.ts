@@ -10,7 +10,7 @@ export const colors = {
   primary: '#FFFFFF',
   onPrimary: '#000000',
   pressed: '#000000',
-  backdrop: 'rgba(0, 0, 0, 0.7)',
+  backdrop: 'rgba(0, 0, 0, 0.8)',
   transparent: 'transparent',
 } as const;
 
@@ -61,3 +61,19 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const MAX_FONT_SCALE = 2;
+
+/** For text in a bar or an instrument that must leave the screen to the content. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
+const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.7,
+  heading: 1.8,
+};
+
+/** Headings grow less than body text, as the system's own do. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE;
+}

@@ -5,6 +5,7 @@ import { HistoryFilters } from '../components/history/HistoryFilters';
 import { HistoryList } from '../components/history/HistoryList';
 import { Screen } from '../components/Screen';
 import { TabHeader } from '../components/TabHeader';
+import { MAX_COMPACT_FONT_SCALE } from '../config/theme';
 import { useExportHistory } from '../hooks/useExportHistory';
 import { useHistoryFilter } from '../hooks/useHistoryFilter';
 import { useOperationList } from '../hooks/useOperationList';
@@ -23,6 +24,7 @@ export function HistoryScreen() {
       variant="secondary"
       icon="file-text"
       label="Export PDF"
+      maxFontScale={MAX_COMPACT_FONT_SCALE}
       onPress={exportPdf}
       isLoading={isExporting}
       isDisabled={list.operations.length === 0}

@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
   prompt: { gap: spacing.xs },
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../config/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../config/theme';
 import { useAccount } from '../../hooks/useAccount';
 import type { CameraFacing } from '../../platform/types';
 import type { EyeRatios } from '../../services/tracking/winkRule';
@@ -10,6 +10,9 @@ import { ProgressBar } from '../ProgressBar';
 
 /** The eye aspect ratio of a wide-open eye. */
 const FULL_SCALE_EAR = 0.4;
+
+/** The meters stay small under large text, so that the face and the prompt both fit. */
+const captionProps = { variant: 'caption', maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE } as const;
 
 /** Each meter is on the side where the preview shows that eye. */
 export function EyeMeters({ ratios, facing }: { ratios: EyeRatios | null; facing: CameraFacing }) {
@@ -25,15 +28,20 @@ function EyeMeter({ label, ear }: { label: string; ear?: number }) {
   const { thresholds } = useAccount();
   const hasValue = ear !== undefined;
   return (
-    <Card accessible style={styles.meter}>
-      <AppText variant="caption" tone="secondary">
+    <Card accessible role="meter" style={styles.meter}>
+      <AppText {...captionProps} tone="secondary">
         {label}
       </AppText>
       <View style={styles.reading}>
-        <AppText variant="display" tone={hasValue ? 'primary' : 'tertiary'} isTabular>
+        <AppText
+          variant="display"
+          tone={hasValue ? 'primary' : 'tertiary'}
+          isTabular
+          allowFontScaling={false}
+        >
           {hasValue ? formatEar(ear, thresholds) : '–'}
         </AppText>
-        {hasValue && <AppText variant="caption">{getEyeStateLabel(ear, thresholds)}</AppText>}
+        {hasValue && <AppText {...captionProps}>{getEyeStateLabel(ear, thresholds)}</AppText>}
       </View>
       <ProgressBar fraction={Math.min(1, (ear ?? 0) / FULL_SCALE_EAR)} />
     </Card>

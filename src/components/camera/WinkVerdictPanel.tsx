@@ -15,6 +15,7 @@ interface WinkVerdictPanelProps {
 /** The server's verdict, with the eye aspect ratios that it measured. */
 export function WinkVerdictPanel({ result, facing, onRestart }: WinkVerdictPanelProps) {
   const { confirmed } = result;
+  const confidence = `${formatPercentage(result.confidence)} confidence`;
 
   return (
     <CameraPanel
@@ -23,7 +24,7 @@ export function WinkVerdictPanel({ result, facing, onRestart }: WinkVerdictPanel
       <CameraPrompt
         isPositive={confirmed}
         title={confirmed ? 'Confirmed' : 'Not confirmed'}
-        advice={`${formatPercentage(result.confidence)} confidence`}
+        advice={confirmed ? confidence : `${confidence}. Close one eye fully.`}
       />
       <EyeMeters ratios={result} facing={facing} />
     </CameraPanel>

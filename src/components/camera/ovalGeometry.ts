@@ -1,7 +1,10 @@
 import type { LayoutRectangle } from 'react-native';
+import { clampValue } from '../../utils/clampValue';
 
 const ASPECT_RATIO = 0.78;
 const MAX_WIDTH_FRACTION = 0.72;
+/** A face that fills a smaller oval is too far away, so a tall panel covers the oval instead. */
+const MIN_WIDTH_FRACTION = 0.56;
 /** The scrim continues this far inside the ring, so that a white ring shows on a white picture. */
 const SCRIM_OVERLAP = 7;
 /** Larger than any screen; the SVG viewport clips it. */
@@ -15,9 +18,10 @@ export interface Oval {
 }
 
 export function fitOval({ x, y, width, height }: LayoutRectangle): Oval {
-  const radiusX = Math.min(width * MAX_WIDTH_FRACTION, height * ASPECT_RATIO) / 2;
+  const radiusX =
+    clampValue(height * ASPECT_RATIO, width * MIN_WIDTH_FRACTION, width * MAX_WIDTH_FRACTION) / 2;
   const radiusY = radiusX / ASPECT_RATIO;
-  return { centerX: x + width / 2, centerY: y + height / 2, radiusX, radiusY };
+  return { centerX: x + width / 2, centerY: y + Math.max(height / 2, radiusY), radiusX, radiusY };
 }
 
 /** Runs clockwise from the top. It has two arcs, because one SVG arc cannot close an ellipse. */

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../config/theme';
+import { MAX_FONT_SCALE, spacing } from '../../config/theme';
 import type { BarsBlock } from '../../services/results/types';
-import { AppText, MAX_FONT_SCALE } from '../AppText';
+import { AppText } from '../AppText';
 import { ProgressBar } from '../ProgressBar';
 
 const LABEL_WIDTH = 72;

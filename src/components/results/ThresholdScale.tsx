@@ -1,14 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../config/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../config/theme';
 import type { ScaleBlock } from '../../services/results/types';
 import { AppText } from '../AppText';
 import { ProgressBar } from '../ProgressBar';
 
 const KNOB_SIZE = 20;
 
+/** At a larger scale the three captions do not fit on one line. */
+const captionProps = {
+  variant: 'micro',
+  tone: 'secondary',
+  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+} as const;
+
 export function ThresholdScale({ fraction, captions: [start, center, end] }: ScaleBlock) {
   return (
-    <View accessible aria-label={center} style={styles.scale}>
+    <View accessible role="meter" aria-label={center} style={styles.scale}>
       <View style={styles.track}>
         <ProgressBar fraction={fraction} isMuted />
         <View style={styles.markers}>
@@ -17,13 +24,11 @@ export function ThresholdScale({ fraction, captions: [start, center, end] }: Sca
         </View>
       </View>
       <View style={styles.captions}>
-        <AppText variant="micro" tone="secondary" style={styles.startCaption}>
+        <AppText {...captionProps} style={styles.startCaption}>
           {start}
         </AppText>
-        <AppText variant="micro" tone="secondary">
-          {center}
-        </AppText>
-        <AppText variant="micro" tone="secondary" style={styles.endCaption}>
+        <AppText {...captionProps}>{center}</AppText>
+        <AppText {...captionProps} style={styles.endCaption}>
           {end}
         </AppText>
       </View>
