@@ -9,14 +9,16 @@ interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
+  /** For a state that shares the screen with other content. */
+  isCompact?: boolean;
   /** The buttons that lead out of this state. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
+export function EmptyState({ icon, title, message, isCompact, children }: EmptyStateProps) {
   return (
-    <View style={styles.container}>
-      <IconBadge name={icon} size={88} tone="secondary" />
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <IconBadge name={icon} size={isCompact ? 56 : 88} tone="secondary" />
       <AppText role="heading" variant="title" isCentered style={styles.title}>
         {title}
       </AppText>
@@ -36,6 +38,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  compact: { paddingVertical: 0 },
   title: { marginTop: spacing.md },
   message: { maxWidth: 280 },
   actions: { minWidth: 152, maxWidth: '100%', gap: spacing.sm, marginTop: spacing.lg },

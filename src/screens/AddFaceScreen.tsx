@@ -33,10 +33,11 @@ export function AddFaceScreen({ navigation, route }: StackScreenProps<'AddFace'>
   const error = detectionError ?? enrollment.saveError;
 
   const actionButton = isRetryableError(detectionError) ? (
-    <ServerButton label="Retry" onPress={retryDetection} />
+    <ServerButton label="Retry" icon="rotate-cw" onPress={retryDetection} />
   ) : (
     <ServerButton
       label={isRetryableError(error) ? 'Retry' : 'Save'}
+      icon={isRetryableError(error) ? 'rotate-cw' : undefined}
       onPress={() => candidate && enrollment.saveFace(candidate)}
       isDisabled={!candidate || !enrollment.hasConsent}
       isLoading={enrollment.isSaving}

@@ -16,10 +16,7 @@ export function RegisterScreen() {
   });
 
   return (
-    <AuthLayout
-      title="Create your account"
-      subtitle="Your people, photos and history stay private to it."
-    >
+    <AuthLayout title="Create your account" subtitle="Your people and photos stay private.">
       <EmailField
         autoFocus
         control={control}

@@ -37,7 +37,7 @@ export function SettingsScreen() {
         <SettingsRow
           icon="lock"
           title="Match threshold"
-          subtitle="Faces match at this distance or less"
+          subtitle="Largest distance for a match"
           trailing={
             <AppText variant="bodyStrong" isTabular>
               {thresholds.maxMatchDistance.toFixed(2)}

@@ -51,7 +51,7 @@ export function VerifyScreen({ route }: StackScreenProps<'Verify'>) {
     <>
       <PhotoCheckLayout
         title="Verify"
-        description="Compare a photo with another photo, or with someone you enrolled."
+        description="Compare two photos, or one photo with someone you enrolled."
         actionLabel="Compare"
         check={check}
         request={request}
@@ -67,7 +67,7 @@ export function VerifyScreen({ route }: StackScreenProps<'Verify'>) {
             {...getSlotProps(1)}
             slot={secondSlot}
             contentName={person?.name ?? 'second photo'}
-            prompt="Second photo or enrolled person"
+            prompt="Second photo"
           >
             {person && <EnrolledPersonPreview person={person} />}
           </ImageSlot>

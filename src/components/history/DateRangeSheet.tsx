@@ -16,6 +16,7 @@ import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { FilterChip } from '../FilterChip';
+import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 
 const BOUNDS = [
@@ -87,9 +88,16 @@ function DateRangeForm({ selection, onSelect, onClose }: DateRangeFormProps) {
             label={`${label} ${formatDate(range[key])}`}
             title={label}
             trailing={
-              <AppText tone={key === editedKey ? 'primary' : 'secondary'}>
-                {formatDate(range[key])}
-              </AppText>
+              <>
+                <AppText variant="detail" tone={key === editedKey ? 'primary' : 'secondary'}>
+                  {formatDate(range[key])}
+                </AppText>
+                <Icon
+                  name={key === editedKey ? 'chevron-up' : 'chevron-down'}
+                  size={18}
+                  tone="tertiary"
+                />
+              </>
             }
             onPress={() => setEditedKey(key === editedKey ? undefined : key)}
           />

@@ -7,6 +7,7 @@ import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { formatInteger } from '../../utils/formatCount';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { AddPersonSheet } from '../people/AddPersonSheet';
@@ -20,6 +21,7 @@ export function OverviewCard({ onRetry }: { onRetry(): void }) {
   const addSheet = useDisclosure();
   const { personCount, faceCount, todayOperationCount, newestPeople, isFetching, error } =
     usePeopleOverview();
+  const addProps = { icon: 'plus', onPress: addSheet.open, isDisabled: !isOnline } as const;
 
   return (
     <Card style={styles.card}>
@@ -29,7 +31,17 @@ export function OverviewCard({ onRetry }: { onRetry(): void }) {
         <CountColumn label="Today" count={todayOperationCount} isLoading={isFetching} />
       </View>
       <View style={[styles.peopleRow, newestPeople.length > 0 && styles.singleLine]}>
-        <IconButton icon="plus" label="Add person" onPress={addSheet.open} isDisabled={!isOnline} />
+        {personCount === 0 && newestPeople.length === 0 ? (
+          <Button
+            {...addProps}
+            isCompact
+            variant="secondary"
+            label="Enrol your first person"
+            style={styles.firstPerson}
+          />
+        ) : (
+          <IconButton {...addProps} label="Add person" />
+        )}
         {newestPeople.map(({ id, name, thumbnailImageId }) => (
           <PressableSurface
             key={id}
@@ -41,10 +53,8 @@ export function OverviewCard({ onRetry }: { onRetry(): void }) {
             <Avatar name={name} imageRef={thumbnailImageId} />
           </PressableSurface>
         ))}
-        {personCount === 0 && newestPeople.length === 0 && (
-          <AppText variant="detail" tone="secondary" style={styles.hint}>
-            Enrol your first person
-          </AppText>
+        {personCount === undefined && isFetching && newestPeople.length === 0 && (
+          <AvatarSkeletons />
         )}
       </View>
       {isOnline && <RetryNotice error={error} onRetry={onRetry} />}
@@ -53,13 +63,19 @@ export function OverviewCard({ onRetry }: { onRetry(): void }) {
   );
 }
 
-interface CountFigureProps {
+function AvatarSkeletons() {
+  return [0, 1, 2].map(index => (
+    <Skeleton key={index} width={sizes.avatar} height={sizes.avatar} borderRadius={radii.pill} />
+  ));
+}
+
+interface CountColumnProps {
   label: string;
   count: number | undefined;
   isLoading: boolean;
 }
 
-function CountColumn({ label, count, isLoading }: CountFigureProps) {
+function CountColumn({ label, count, isLoading }: CountColumnProps) {
   const text = count === undefined ? '–' : formatInteger(count);
   return (
     <View accessible role="group" aria-label={`${label}: ${text}`} style={styles.count}>
@@ -86,5 +102,5 @@ const styles = StyleSheet.create({
   // Avatars that do not fit wrap to a second line, which is clipped.
   singleLine: { height: sizes.avatar, flexWrap: 'wrap', overflow: 'hidden' },
   avatar: { borderRadius: radii.pill },
-  hint: { flex: 1, marginLeft: spacing.xs },
+  firstPerson: { flex: 1 },
 });

@@ -43,9 +43,10 @@ export function ConsentCheckbox({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
   // The library's tick is always white, so the box stays dark inside a white frame.
   frame: {
+    marginTop: spacing.xs,
     overflow: 'hidden',
     borderRadius: spacing.sm,
     borderWidth: 2,

@@ -48,6 +48,7 @@ export function PersonFaces({ faces }: { faces: FaceImage[] }) {
     <>
       {faces.length === 0 ? (
         <EmptyState
+          isCompact
           icon="image-plus"
           title="No photos yet"
           message="Add a few so they can be recognized."

@@ -11,6 +11,7 @@ import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { FormField } from '../FormField';
 import { RequestErrorNotice } from '../Notice';
+import { OfflineBanner } from '../OfflineBanner';
 import { ServerButton } from '../ServerButton';
 
 interface PersonNameSheetProps {
@@ -77,6 +78,7 @@ export function PersonNameSheet({ person, isOpen, onClose, onSaved }: PersonName
         onSubmitEditing={form.submitForm}
       />
       {!isNameTaken(mutation.error) && <RequestErrorNotice error={mutation.error} />}
+      <OfflineBanner isInline />
       <ButtonRow>
         <Button
           variant="secondary"

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { MAX_FACES_PER_PERSON } from '../../config/limits';
-import { radii, spacing } from '../../config/theme';
+import { radii, sizes, spacing } from '../../config/theme';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import type { Person } from '../../types/api';
 import { formatDate } from '../../utils/formatDates';
@@ -50,6 +50,9 @@ export function PersonProfileSkeleton() {
       <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radii.pill} />
       <Skeleton width={160} height={34} />
       <Skeleton width={220} height={20} />
+      <View style={styles.shortcut}>
+        <Skeleton width={176} height={sizes.touchTarget} borderRadius={radii.pill} />
+      </View>
     </View>
   );
 }

@@ -9,6 +9,8 @@ import { PressableSurface } from '../PressableSurface';
 import { Spinner } from '../Spinner';
 import { StatusChip } from './StatusChip';
 
+const LETTERBOX_BLUR_RADIUS = 24;
+
 interface ImageSlotProps {
   /** What the slot holds, in lower case, such as "first photo". */
   contentName: string;
@@ -76,6 +78,13 @@ export function ImageSlot({
         disabled={isDisabled}
         style={styles.surface}
       >
+        {slot.photo && (
+          <Image
+            source={{ uri: slot.photo.uri }}
+            blurRadius={LETTERBOX_BLUR_RADIUS}
+            style={styles.letterbox}
+          />
+        )}
         {content}
       </PressableSurface>
       {errorTitle !== undefined && (
@@ -102,6 +111,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  letterbox: { position: 'absolute', inset: 0, opacity: 0.4 },
   empty: {
     gap: spacing.sm,
     padding: spacing.md,

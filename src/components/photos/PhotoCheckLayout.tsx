@@ -52,6 +52,7 @@ export function PhotoCheckLayout({
           <RequestErrorNotice error={check.error} />
           <ServerButton
             label={canRetry ? 'Retry' : actionLabel}
+            icon={canRetry ? 'rotate-cw' : undefined}
             onPress={submitCheck}
             isDisabled={!request || isRefused}
             isLoading={check.isRunning}

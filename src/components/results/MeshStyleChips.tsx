@@ -43,7 +43,7 @@ export function MeshStyleChips({
           <AppText variant="caption" tone="secondary" isCentered>
             {isOnline ? 'Couldn’t load the mesh' : 'Mesh not available offline'}
           </AppText>
-          {isOnline && <Button isCompact variant="secondary" label="Retry" onPress={onRetry} />}
+          {isOnline && <Button variant="link" icon="rotate-cw" label="Retry" onPress={onRetry} />}
         </View>
       )}
     </>

@@ -42,14 +42,14 @@ export function DeleteAccountRow() {
       <SettingsRow
         icon="trash-2"
         title="Delete account"
-        subtitle="Removes all people, photos and history"
+        subtitle="Removes all your data"
         trailing={<Icon name="chevron-right" size={18} tone="tertiary" />}
         onPress={dialog.open}
         isDisabled={!isOnline}
       />
       <ConfirmDialog
         title="Delete your account?"
-        message="This removes every person, photo and check from the server and this phone. It can’t be undone."
+        message="This removes all your people, photos and history. It can’t be undone."
         confirmLabel="Delete"
         isOpen={dialog.isOpen}
         onClose={closeDialog}
@@ -57,7 +57,12 @@ export function DeleteAccountRow() {
         isLoading={form.isSubmitting}
         error={isWrongPassword(mutation.error) ? undefined : mutation.error}
       >
-        <PasswordField control={form.control} name="password" label="Password" />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label="Password"
+          hint="To confirm it’s you"
+        />
       </ConfirmDialog>
     </>
   );
