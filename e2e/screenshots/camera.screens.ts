@@ -4,9 +4,11 @@ import { createEyeFrame } from '../../server/test/fixtures/wink';
 import type { TrackedFace, TrackedFrame } from '../../src/services/tracking/types';
 import { installFrameClock } from '../camera/frameClock';
 import { expect, getButton, setOnline, test as baseTest } from '../support';
-import { captureScreen, deferResponses, failNextResponse } from './captureScreen';
+import { captureScreen, captureScreenWithText } from './captureScreen';
+import { deferLongTimers, deferResponses, failNextResponse } from './stubs';
 
 const TURN_PROMPT = /^Turn your head/;
+const EMPTY_PAGE = { items: [], nextCursor: null };
 const FRONTAL_FACE: TrackedFace = {
   box: { x: 130, y: 180, w: 220, h: 280 },
   earLeft: 0.3,
@@ -50,16 +52,6 @@ async function turnHead(page: Page, noseOffset: number) {
   await setTrackedFace(page, { noseOffsetRatio: isLeft ? noseOffset : -noseOffset });
 }
 
-/** Keeps "Confirmed" on screen, which a timer otherwise replaces with the Result. */
-async function cancelLongTimers(page: Page) {
-  await page.evaluate(() => {
-    const setTimer = window.setTimeout;
-    const setTimeout = (handler: TimerHandler, delayMs = 0) =>
-      delayMs < 1000 && setTimer(handler, delayMs);
-    Object.assign(window, { setTimeout });
-  });
-}
-
 test('Camera states', async ({ cameraPage: page }) => {
   for (const name of ['Verify', 'Add first photo', 'Camera']) {
     await getButton(page, name).click();
@@ -93,6 +85,11 @@ test('states with no camera', async ({ page, launchApp }) => {
     await getButton(page, name).click();
   }
   await capturePrompt(page, 'Camera access is off', 'camera-denied');
+
+  for (const name of ['Close', 'Back', 'Liveness']) {
+    await getButton(page, name).click();
+  }
+  await capturePrompt(page, 'Camera access is off', 'liveness-denied');
 });
 
 test('Wink hints', async ({ cameraPage: page }) => {
@@ -130,9 +127,19 @@ test('Wink outcomes', async ({ cameraPage: page, account }) => {
 
   const confirmedWink = await account.runCheck('wink', await createEyeFrame(['left']));
   await page.route('**/api/wink', route => route.fulfill({ json: confirmedWink }));
-  await cancelLongTimers(page);
+  await page.route('**/api/operations?*', route => route.fulfill({ json: EMPTY_PAGE }));
+  const releaseTimers = await deferLongTimers(page);
   await getButton(page, 'Try again').click();
   await capturePrompt(page, 'Confirmed', 'wink-confirmed');
+
+  // With an empty history and its cache entry expired, the Result has nothing to show at first.
+  await failNextResponse(page, '/operations/');
+  const releaseResult = await deferResponses(page, '/operations/');
+  await releaseTimers();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'result-loading');
+  releaseResult();
+  await captureScreenWithText(page, 'Retry', 'result-error');
 });
 
 test('Liveness states', async ({ cameraPage: page }) => {

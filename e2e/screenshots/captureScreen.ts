@@ -1,46 +1,57 @@
 import { resolve } from 'node:path';
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { LARGE_TEXT_CSS } from './largeText';
 
 const OUTPUT_DIRECTORY = resolve(import.meta.dirname, '../../artifacts/screenshots');
 const ANIMATION_SETTLE_MS = 350;
 const SMALL_PHONE = { width: 360, height: 640 };
 const LARGE_PHONE = { width: 430, height: 932 };
 
-/** Approximates a phone's 200% text size, which a browser does not apply to pixel sizes. */
-const LARGE_TEXT_CSS = `[style*="Inter"]:not([role=tablist] *, [role=img] *, [style*="Inter"] *), input { zoom: 2 }`;
-
-/** Saves the current state at both phone sizes, and with large text on the small phone. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
-  async function saveScreenshot(variant: string) {
-    await page.waitForTimeout(ANIMATION_SETTLE_MS);
-    await page.screenshot({ path: resolve(OUTPUT_DIRECTORY, variant, `${name}.png`) });
+/** Runs in the page. Scrolls the frontmost scroll view to its end, if that reveals any content. */
+function scrollToEnd() {
+  const minHiddenHeight = 24;
+  const root = document.querySelector('[role=dialog]') ?? document.body;
+  const element = [...root.querySelectorAll('div')].findLast(
+    candidate =>
+      candidate.scrollHeight - candidate.clientHeight - candidate.scrollTop > minHiddenHeight &&
+      getComputedStyle(candidate).overflowY === 'auto' &&
+      !candidate.closest('[aria-hidden=true]'),
+  );
+  if (!element) {
+    return null;
   }
+  const top = element.scrollTop;
+  element.scrollTop = element.scrollHeight;
+  return () => void (element.scrollTop = top);
+}
 
+async function saveScreenshots(page: Page, variant: string, name: string) {
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  await page.screenshot({ path: resolve(OUTPUT_DIRECTORY, variant, `${name}.png`) });
+
+  const restoreScroll = await page.evaluateHandle(scrollToEnd);
+  if (await restoreScroll.evaluate(restore => restore !== null)) {
+    await page.screenshot({ path: resolve(OUTPUT_DIRECTORY, variant, `${name}.end.png`) });
+    await restoreScroll.evaluate(restore => restore?.());
+  }
+}
+
+/**
+ * Saves the current state at both phone sizes, and with large text on the small phone. Content that
+ * overflows is also saved scrolled to its end, as `<name>.end.png`.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.setViewportSize(SMALL_PHONE);
-  await saveScreenshot('360x640');
+  await saveScreenshots(page, '360x640', name);
   const largeTextStyle = await page.addStyleTag({ content: LARGE_TEXT_CSS });
-  await saveScreenshot('large-text');
+  await saveScreenshots(page, 'large-text', name);
   await largeTextStyle.evaluate(element => element.remove());
   await page.setViewportSize(LARGE_PHONE);
-  await saveScreenshot('430x932');
+  await saveScreenshots(page, '430x932', name);
 }
 
-/** Withholds the responses for an API path prefix until the returned function is called. */
-export async function deferResponses(page: Page, path: string): Promise<() => void> {
-  let releaseResponses!: () => void;
-  const released = new Promise<void>(resolveRelease => (releaseResponses = resolveRelease));
-  await page.route(`**/api${path}*`, route => released.then(() => route.fallback()));
-  return releaseResponses;
-}
-
-/** Answers the next request for an API path prefix with an error. */
-export async function failNextResponse(
-  page: Page,
-  path: string,
-  status = 500,
-  errorCode = 'INTERNAL_ERROR',
-): Promise<void> {
-  const sendError = (route: Route) =>
-    route.fulfill({ status, headers: { 'Retry-After': '840' }, json: { errorCode } });
-  await page.route(`**/api${path}*`, sendError, { times: 1 });
+/** Waits for `text`, so that the pictures cannot show the previous state. */
+export async function captureScreenWithText(page: Page, text: string | RegExp, name: string) {
+  await page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, name);
 }

@@ -1,5 +1,6 @@
 import { expect, getButton, openTab, test } from '../support';
-import { captureScreen, deferResponses, failNextResponse } from './captureScreen';
+import { captureScreen } from './captureScreen';
+import { deferResponses, failNextResponse } from './stubs';
 
 test('loading more rows', async ({ page, account, launchApp }) => {
   for (let index = 10; index < 65; index++) {

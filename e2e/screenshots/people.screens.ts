@@ -7,7 +7,8 @@ import {
   setOnline,
   test,
 } from '../support';
-import { captureScreen, deferResponses, failNextResponse } from './captureScreen';
+import { captureScreen, captureScreenWithText } from './captureScreen';
+import { deferResponses, failNextResponse } from './stubs';
 
 const LONGEST_NAME = 'Wolfeschlegelsteinhausenbergerdorff Maximiliana Test-Zoë 김민준';
 
@@ -28,7 +29,9 @@ test('empty and failed states', async ({ page, launchApp }) => {
   await expect(page.getByLabel('People: 0')).toBeVisible();
   await captureScreen(page, 'home-empty');
 
-  await getButton(page, 'Add person').click();
+  await getButton(page, 'Enrol your first person').click();
+  await getButton(page, 'Continue').click();
+  await captureScreen(page, 'add-person-field-error');
   await page.getByRole('textbox', { name: 'Name' }).fill('Ana Test');
   await captureScreen(page, 'add-person');
   const releasePerson = await deferResponses(page, '/people/');
@@ -67,8 +70,10 @@ test('populated states', async ({ page, account, launchApp }) => {
 
   await page.getByRole('textbox').fill('wolf');
   await getButton(page, /^Wolfe/).click();
+  await captureScreenWithText(page, /^10 of 10 photos/, 'person');
   await getButton(page, 'Add Face').click();
   await captureScreen(page, 'person-at-limit');
+  await expect(page.getByText(/^Limit 10/)).toBeHidden();
 
   await getButton(page, 'Photo 1 of 10').click();
   await captureScreen(page, 'person-photo');
@@ -90,9 +95,24 @@ test('populated states', async ({ page, account, launchApp }) => {
   await captureScreen(page, 'person-name-taken');
 
   await setOnline(page, false);
+  await captureScreen(page, 'person-rename-offline');
   await page.reload();
   await expect(page.getByLabel('People: 8')).toBeVisible();
   await captureScreen(page, 'home-offline');
   await openTab(page, 'People');
   await captureScreen(page, 'people-offline');
+});
+
+test('a person that cannot be shown', async ({ page, account, launchApp }) => {
+  const person = await account.enrollPerson('Ana Test');
+  await launchApp();
+  await failNextResponse(page, `/people/${person.id}`);
+  await getButton(page, 'Ana Test').click();
+  await captureScreenWithText(page, 'Retry', 'person-error');
+
+  // Formatting this date throws during the render.
+  const json = { ...person, createdAt: 'not a date' };
+  await page.route(`**/api/people/${person.id}`, route => route.fulfill({ json }));
+  await getButton(page, 'Retry').click();
+  await captureScreenWithText(page, 'Start again', 'error-boundary');
 });

@@ -10,7 +10,8 @@ import {
   setOnline,
   test,
 } from '../support';
-import { captureScreen, deferResponses, failNextResponse } from './captureScreen';
+import { captureScreen, captureScreenWithText } from './captureScreen';
+import { deferResponses, failNextResponse } from './stubs';
 
 test.beforeEach(async ({ account, launchApp }) => {
   await account.enrollPerson('Ana Test', [await createSecondSubjectPhoto()]);
@@ -23,11 +24,14 @@ test('Add Face states', async ({ page }) => {
   await getButton(page, 'Add Face').click();
   await captureScreen(page, 'add-face-empty');
 
+  await failNextResponse(page, '/detect');
   const releaseResponses = await deferResponses(page, '/detect');
   await addGalleryPhoto(page, await createGroupPhoto());
   await expect(page.getByLabel('Looking for a face')).toBeVisible();
   await captureScreen(page, 'add-face-detecting');
   releaseResponses();
+  await captureScreenWithText(page, 'Retry', 'add-face-error');
+  await getButton(page, 'Retry').click();
   await expect(page.getByText('Exactly one face required')).toBeVisible();
   await captureScreen(page, 'add-face-group');
 
@@ -85,4 +89,8 @@ test('Recognize and Analyze states', async ({ page }) => {
   releaseResponses();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'recognize-error');
+
+  await deferResponses(page, '/recognize');
+  await getButton(page, 'Retry').click();
+  await captureScreenWithText(page, 'Server slow, retry', 'recognize-timeout');
 });

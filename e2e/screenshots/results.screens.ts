@@ -14,7 +14,8 @@ import {
   setOnline,
   test,
 } from '../support';
-import { captureScreen, deferResponses } from './captureScreen';
+import { captureScreen, captureScreenWithText } from './captureScreen';
+import { deferResponses } from './stubs';
 
 const LONG_SURNAME = 'Wolfeschlegelsteinhausenbergerdorff-Featherstone';
 
@@ -100,6 +101,19 @@ test('ten faces and analysis overlays', async ({ page, account, launchApp }) => 
     await page.getByRole('radio', { name: overlay }).click();
     await captureScreen(page, `result-analyze-${overlay.toLowerCase()}`);
   }
+});
+
+test('an analysis whose mesh fails to load', async ({ page, account, launchApp }) => {
+  const { id } = await account.runCheck('analyze', await createSubjectPhoto());
+  await page.route(`**/api/operations/${id}`, route => route.fulfill({ status: 500, json: {} }));
+  await launchApp();
+  await getButton(page, /Analyze · /).click();
+  await page.getByRole('radio', { name: 'Mesh' }).click();
+  await captureScreenWithText(page, 'Couldn’t load the mesh', 'result-mesh-error');
+
+  await page.route('**/pdf', route => route.abort());
+  await getButton(page, 'Export PDF').click();
+  await captureScreenWithText(page, 'Export failed', 'result-export-failed');
 });
 
 test('live, pending and missing results', async ({ page, account, launchApp }) => {
