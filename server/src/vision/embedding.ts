@@ -1,8 +1,8 @@
 import type { RgbImage } from './decoding.js';
-import { calculateCentroid, fitSquareCrop, mirrorCrop, type Crop, type Point } from './geometry.js';
+import { calculateCentroid, fitSquareCrop, type Crop, type Point } from './geometry.js';
 import { LANDMARK } from './landmarks.js';
 import { EMBEDDING_LENGTH } from './matching.js';
-import { runModelOnCrop } from './inference.js';
+import { runModelOnCrop, runModelWithMirror } from './inference.js';
 import type { TensorFormat } from './sampling.js';
 
 const INPUT_SIZE = 112;
@@ -46,14 +46,20 @@ const ALIGNMENT_TEMPLATE = [
 const DISTANCE_SCALE = 0.795;
 
 /** Returns the embedding of the face at `landmarks`. */
-export function embedFace(image: RgbImage, landmarks: Point[]): Promise<Float32Array> {
-  return embedCrops(image, [createAlignedCrop(landmarks)]);
+export async function embedFace(image: RgbImage, landmarks: Point[]): Promise<Float32Array> {
+  const crop = createAlignedCrop(landmarks);
+  const { output } = await runModelOnCrop('fr_feature', image, crop, INPUT_FORMAT);
+  return calibrateEmbedding(output);
 }
 
 /** Averages the face with its mirror image: more accurate than `embedFace`, at twice the cost. */
-export function embedFaceWithMirror(image: RgbImage, landmarks: Point[]): Promise<Float32Array> {
+export async function embedFaceWithMirror(
+  image: RgbImage,
+  landmarks: Point[],
+): Promise<Float32Array> {
   const crop = createAlignedCrop(landmarks);
-  return embedCrops(image, [crop, mirrorCrop(crop)]);
+  const { output } = await runModelWithMirror('fr_feature', image, crop, INPUT_FORMAT);
+  return calibrateEmbedding(output);
 }
 
 function createAlignedCrop(landmarks: Point[]): Crop {
@@ -63,15 +69,6 @@ function createAlignedCrop(landmarks: Point[]): Crop {
       calculateCentroid(indices.map(index => landmarks[index])),
     ),
   );
-}
-
-async function embedCrops(image: RgbImage, crops: Crop[]): Promise<Float32Array> {
-  const sum = new Float32Array(EMBEDDING_LENGTH);
-  for (const crop of crops) {
-    const { output } = await runModelOnCrop('fr_feature', image, crop, INPUT_FORMAT);
-    output.forEach((value, index) => (sum[index] += value));
-  }
-  return calibrateEmbedding(sum);
 }
 
 /**

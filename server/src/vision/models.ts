@@ -19,15 +19,15 @@ export interface Tensor {
   shape: number[];
 }
 
+/** Each output tensor's values, by name. */
+export type ModelOutputs = Record<string, Float32Array>;
+
 const WARM_UP_IMAGE_SIZE = 256;
 
 const sessions = new Map<string, Promise<InferenceSession>>();
 
-/** Runs models/`modelName`.onnx, loading it on first use, and returns its outputs by name. */
-export async function runModel(
-  modelName: string,
-  ...inputs: Tensor[]
-): Promise<Record<string, Float32Array>> {
+/** Runs models/`modelName`.onnx, loading it on first use. */
+export async function runModel(modelName: string, ...inputs: Tensor[]): Promise<ModelOutputs> {
   const session = await getSession(modelName);
   const outputs = await session.run(
     Object.fromEntries(

@@ -1,5 +1,5 @@
 import type { RgbImage } from './decoding.js';
-import { clampValue, mapCropToImage, type Crop } from './geometry.js';
+import { clampValue, type Crop } from './geometry.js';
 import type { Tensor } from './models.js';
 
 /** A model's input format. Each value is (pixel − mean) × scale, with pixels from 0 to 255. */
@@ -35,26 +35,18 @@ export function sampleTensor(
     const blackValue = 0 - (typeof mean === 'number' ? mean : mean[channel]) * scale;
     planes.fill(blackValue, channel * planeSize, (channel + 1) * planeSize);
   }
-  for (let row = 0; row < samplesPerAxis; row++) {
-    for (let column = 0; column < samplesPerAxis; column++) {
-      const origin = mapCropToImage(crop, {
-        x: (column + 0.5) / samplesPerAxis / width,
-        y: (row + 0.5) / samplesPerAxis / height,
-      });
-      accumulateSamples(image, { ...crop, origin }, format, scale / samplesPerAxis ** 2, planes);
-    }
-  }
+  accumulateSamples(image, crop, format, samplesPerAxis, planes);
 
   const data = channelOrder === 'gray' ? convertToGray(planes) : planes;
   return { data, shape: [1, data.length / planeSize, height, width] };
 }
 
-/** Adds `gain` × one sample to each value of `planes`. The first sample is at the origin of `grid`. */
+/** Adds to each value of `planes` the scaled mean of a square grid of samples. */
 function accumulateSamples(
   { pixels, width: imageWidth, height: imageHeight }: RgbImage,
-  grid: Crop,
-  { width, height, channelOrder }: TensorFormat,
-  gain: number,
+  { origin, xAxis, yAxis }: Crop,
+  { width, height, channelOrder, scale }: TensorFormat,
+  samplesPerAxis: number,
   planes: Float32Array,
 ): void {
   // Interpolation reads a block of 2 × 2 pixels.
@@ -65,12 +57,18 @@ function accumulateSamples(
   const redPlane = channelOrder === 'bgr' ? 2 * planeSize : 0;
   const greenPlane = planeSize;
   const bluePlane = 2 * planeSize - redPlane;
-  const stepX = grid.xAxis.x / width;
-  const stepY = grid.xAxis.y / width;
+  const stepX = xAxis.x / width;
+  const stepY = xAxis.y / width;
+  const passesPerRow = samplesPerAxis ** 2;
+  const gain = scale / passesPerRow;
 
-  for (let row = 0; row < height; row++) {
-    let x = grid.origin.x + (row / height) * grid.yAxis.x;
-    let y = grid.origin.y + (row / height) * grid.yAxis.y;
+  // A row's passes are consecutive, so that its source pixels stay in the CPU cache.
+  for (let pass = 0; pass < height * passesPerRow; pass++) {
+    const row = (pass / passesPerRow) | 0;
+    const cropX = ((pass % samplesPerAxis) + 0.5) / samplesPerAxis / width;
+    const cropY = (Math.floor(pass / samplesPerAxis) + 0.5) / samplesPerAxis / height;
+    let x = origin.x + cropX * xAxis.x + cropY * yAxis.x;
+    let y = origin.y + cropX * xAxis.y + cropY * yAxis.y;
     for (let index = row * width; index < (row + 1) * width; index++, x += stepX, y += stepY) {
       if (!(x >= 0 && y >= 0 && x < imageWidth && y < imageHeight)) continue;
       let left = (x - 0.5) | 0;

@@ -1,10 +1,10 @@
 import type { RgbImage } from '../decoding.js';
 import { createSquareCrop, mirrorCrop } from '../geometry.js';
 import type { Mesh } from '../mesh.js';
-import { runModelOnCrop } from '../inference.js';
+import { runModelOnCrop, runModelWithMirror } from '../inference.js';
 import type { TensorFormat } from '../sampling.js';
 import type { AnalyzedFace } from '../types.js';
-import { FACE_API_FORMAT, runModelWithMirror } from './inference.js';
+import { FACE_API_FORMAT } from './faceApiFormat.js';
 import { computeLogit, predictProbability, type LinearModel } from './linearModel.js';
 
 /** `ageConfidence` is the probability that the true age is within this many years of `age`. */

@@ -1,9 +1,10 @@
 import type { RgbImage } from '../decoding.js';
 import { createSquareCrop } from '../geometry.js';
+import { runModelWithMirror } from '../inference.js';
 import type { Mesh } from '../mesh.js';
 import type { TensorFormat } from '../sampling.js';
 import type { AnalyzedFace, Expression } from '../types.js';
-import { FACE_API_FORMAT, runModelWithMirror } from './inference.js';
+import { FACE_API_FORMAT } from './faceApiFormat.js';
 import { applyLinearModel, computeSoftmax, type LinearModel } from './linearModel.js';
 import { calculateMeshFeatures } from './meshFeatures.js';
 
