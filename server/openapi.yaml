@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Likeness API
-  version: 1.0.0
+  version: 1.0.1
   description: |
     Enrols, verifies, recognises and analyses faces. Every record belongs to the account of the
     session token; another account's record answers 404. Times are ISO 8601 in UTC. Coordinates
