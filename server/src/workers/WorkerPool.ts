@@ -14,9 +14,16 @@ export const TASK_TIMEOUT_MS = 60_000;
 
 const TERMINATION_TIMEOUT_MS = 2000;
 
+/** Both fields are set when a worker starts the task. */
+interface RunningTask {
+  processId?: number;
+  timer?: NodeJS.Timeout;
+}
+
 /** Runs the CPU-bound tasks of worker.ts in child processes, and replaces a process that dies. */
 export class WorkerPool {
   private readonly pool: workerpool.Pool;
+  private readonly runningTasks = new Set<RunningTask>();
 
   constructor(readonly workerCount: number) {
     this.pool = workerpool.pool(WORKER_PATH, {
@@ -45,30 +52,39 @@ export class WorkerPool {
     taskName: Name,
     ...parameters: Parameters<WorkerTasks[Name]>
   ): Promise<Awaited<ReturnType<WorkerTasks[Name]>>> {
-    // workerpool's own timeout sends SIGTERM, which the workers ignore.
-    let killTimer: NodeJS.Timeout | undefined;
-    const startKillTimer = (processId: number) => {
-      killTimer = setTimeout(() => process.kill(processId, 'SIGKILL'), TASK_TIMEOUT_MS);
+    const task: RunningTask = {};
+    const handleStart = (processId: number) => {
+      task.processId = processId;
+      task.timer = setTimeout(killWorker, TASK_TIMEOUT_MS, task);
+      this.runningTasks.add(task);
     };
     try {
-      return await this.pool.exec<WorkerTasks[Name]>(taskName, parameters, { on: startKillTimer });
+      return await this.pool.exec<WorkerTasks[Name]>(taskName, parameters, { on: handleStart });
     } catch (error) {
       if (error instanceof workerpool.TerminateError) this.resumeQueue();
       throw isVisionError(error) ? new ApiError(error.errorCode, error.message) : error;
     } finally {
-      clearTimeout(killTimer);
+      clearTimeout(task.timer);
+      this.runningTasks.delete(task);
     }
   }
 
   async terminate(): Promise<void> {
     // Without the timeout, workerpool waits forever for the exit of a worker that has already died.
-    await Promise.allSettled([this.pool.terminate(true, TERMINATION_TIMEOUT_MS)]);
+    const termination = this.pool.terminate(true, TERMINATION_TIMEOUT_MS);
+    this.runningTasks.forEach(killWorker);
+    await Promise.allSettled([termination]);
   }
 
   /** After a worker dies, workerpool gives its replacement a queued task only on the next `exec`. */
   private resumeQueue(): void {
     if (this.pool.stats().pendingTasks > 0) void this.pool.exec('getProcessId');
   }
+}
+
+/** workerpool ends an unresponsive worker with SIGTERM, which these workers ignore. */
+function killWorker({ processId }: RunningTask): void {
+  if (processId) process.kill(processId, 'SIGKILL');
 }
 
 /** An error keeps its properties across the process boundary, and loses its class. */

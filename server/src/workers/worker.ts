@@ -1,4 +1,4 @@
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import { compare, hash } from 'bcryptjs';
 import workerpool from 'workerpool';
 import { analyzeFaces } from '../vision/attributes/analyzeFaces.js';
@@ -9,6 +9,7 @@ import { loadModels } from '../vision/models.js';
 import { embedFaces, extractEnrollmentFace, inspectFaces } from '../vision/pipelines.js';
 
 const BCRYPT_COST = 10;
+const NICE_INCREMENT = 10;
 
 const tasks = {
   getProcessId: () => process.pid,
@@ -39,9 +40,9 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);
 
 await loadModels();
 
-// Workers occupy every core, and the main process must not wait for one. Linux's autogroup
+// The models occupy every core, and the main process must not wait for one. Linux's autogroup
 // scheduling compares priorities only within a session, so workers must not be detached.
-setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+setPriority(Math.min(getPriority() + NICE_INCREMENT, constants.priority.PRIORITY_LOW));
 
 workerpool.worker(
   Object.fromEntries(Object.entries(tasks).map(([name, task]) => [name, addStartEvent(task)])),
