@@ -2,7 +2,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import { createAccountRoutes } from './accounts/routes.js';
-import { createSessionResolver } from './http/authentication.js';
+import { createEndedSessionGuard, createSessionResolver } from './http/authentication.js';
 import { handleError } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import { createRequestValidator } from './http/validation.js';
@@ -30,16 +30,14 @@ export function createApp(services: Services, options: AppOptions): Express {
   app.set('trust proxy', options.trustProxy ?? false);
   app.set('etag', false);
 
-  const resolveSession = createSessionResolver(services.sessions);
   app.use(
     createRequestLogger(options.logger),
     helmet(),
     disableCaching,
-    resolveSession,
+    createSessionResolver(services.sessions),
     express.json({ limit: '16kb' }),
     createRequestValidator(options.validateResponses),
-    // The session, or its account, can end while the body is received.
-    resolveSession,
+    createEndedSessionGuard(services.sessions),
   );
 
   // The server listens only after the database and the models are ready.

@@ -2,7 +2,6 @@ import type { ErrorRequestHandler, Request } from 'express';
 import { error as validatorErrors } from 'express-openapi-validator';
 import * as v from 'valibot';
 import { ApiError } from './ApiError.js';
-import { createUnauthenticatedError } from './authentication.js';
 import { isUpload, MAX_FILE_COUNT, MAX_IMAGE_MEGABYTES } from './uploads.js';
 
 /** The shape that Express, its JSON parser and the request validator give to client errors. */
@@ -33,7 +32,9 @@ function translateError(error: unknown, request: Request): ApiError {
   }
   if (!v.is(clientErrorSchema, error)) return ApiError.from(error);
 
-  if (error.status === 401) return createUnauthenticatedError();
+  if (error.status === 401) {
+    return new ApiError('UNAUTHENTICATED', 'The session token is missing, revoked or expired');
+  }
   if (error.status === 404 || error.status === 405) {
     return new ApiError('NOT_FOUND', 'Route not found');
   }
