@@ -29,7 +29,7 @@ const CERTAIN_MESH_PROBABILITY = 1 - 1e-6;
 const PROBABLE_DETECTOR_SCORE = 0.6;
 const CERTAIN_DETECTOR_SCORE = 0.75;
 /** Beyond this roll the detector's box is too inexact to start a mesh from. */
-const MAX_ROLL = (50 * Math.PI) / 180;
+export const MAX_ROLL = (50 * Math.PI) / 180;
 
 const STANDARD_VIEW: DetectorView = { imageSize: 256, angle: 0, margin: 0 };
 const CLOSE_UP_VIEW: DetectorView = { imageSize: 96, angle: 0, margin: 48 };

@@ -1,11 +1,12 @@
 import sharp from 'sharp';
 import type { RgbImage } from './decoding.js';
-import type { DetectedFace } from './detection.js';
+import { MAX_ROLL, type DetectedFace } from './detection.js';
 import { calculateBounds, clampBox, rotatePoint } from './geometry.js';
 import type { Box } from './types.js';
 
 /** Returns the number of clockwise quarter turns, from 0 to 3, that makes `face` upright. */
 export function countQuarterTurns({ square }: DetectedFace): number {
+  if (Math.abs(square.angle) <= MAX_ROLL) return 0;
   return (4 - Math.round(square.angle / (Math.PI / 2))) % 4;
 }
 
