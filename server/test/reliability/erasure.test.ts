@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, onTestFinished, vi } from 'vitest';
-import { getDatabasePath } from '../../src/database/connection.js';
+import { BUSY_TIMEOUT_MS, getDatabasePath } from '../../src/database/connection.js';
 import { vacuumRequests } from '../../src/database/schema.js';
 import { FaceRepository } from '../../src/people/FaceRepository.js';
 import { createStrangerPhoto } from '../fixtures/photos.js';
@@ -100,6 +100,19 @@ describe('erasure', () => {
     advanceMaintenance(MINUTE_MS);
 
     expect(server.findFilesContaining('aximiliana')).toEqual([]);
+  });
+
+  it("does not wait for a backup's read lock", async ({ client }) => {
+    const { id } = await client.enrollPerson('Ana');
+    const pragma = vi.spyOn(database.$client, 'pragma');
+
+    await client.delete(`/people/${id}`);
+
+    expect(pragma.mock.calls.flat()).toEqual([
+      'busy_timeout = 0',
+      'wal_checkpoint(TRUNCATE)',
+      `busy_timeout = ${BUSY_TIMEOUT_MS}`,
+    ]);
   });
 
   it('of a person keeps only the photos that did not match them', async ({ client, listFiles }) => {
