@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { and, between, count, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  count,
+  eq,
+  getTableColumns,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import type { Database } from '../database/connection.js';
 import {
   createPage,
