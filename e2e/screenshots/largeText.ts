@@ -22,8 +22,8 @@ const variants = Object.keys(typography) as TextVariant[];
  */
 export const LARGE_TEXT_CSS = [
   ...variants.map(variant => formatRule(variant, getMaxFontScale(variant))),
-  formatRule('micro', MAX_COMPACT_FONT_SCALE, ':is([role=tablist], [role=meter])'),
-  formatRule('label', MAX_COMPACT_FONT_SCALE, '[role=heading] + [role=button]'),
+  formatRule('micro', MAX_COMPACT_FONT_SCALE, ':is([role=tablist], [role=meter], h1)'),
+  formatRule('label', MAX_COMPACT_FONT_SCALE, 'h1 + button'),
   formatRule('caption', MAX_COMPACT_FONT_SCALE, '[role=meter]'),
   formatRule('display', 1, '[role=meter]'),
   // Face labels, initials and ordinal badges.

@@ -49,5 +49,5 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   container: { width: '100%', paddingHorizontal: spacing.screen },
-  card: { backgroundColor: colors.primary, boxShadow: shadows.floating },
+  card: { backgroundColor: colors.primary, boxShadow: shadows.halo },
 });

@@ -37,7 +37,11 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 
 
 export const sizes = { button: 50, tabBar: 64, touchTarget: 44, avatar: 44, row: 64 } as const;
 
-export const shadows = { floating: '0 8px 24px rgba(0, 0, 0, 0.5)' } as const;
+export const shadows = {
+  floating: '0 8px 24px rgba(0, 0, 0, 0.5)',
+  /** Separates a white surface from white content behind it. */
+  halo: `0 0 12px 8px ${colors.background}`,
+} as const;
 
 export const MOTION_DURATION_MS = 250;
 

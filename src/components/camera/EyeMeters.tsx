@@ -51,7 +51,7 @@ function EyeMeter({ label, ear }: { label: string; ear?: number }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   reversed: { flexDirection: 'row-reverse' },
-  meter: { flex: 1, gap: spacing.xs, paddingTop: spacing.md },
+  meter: { flex: 1, gap: spacing.xs, paddingTop: spacing.md, paddingHorizontal: spacing.md },
   reading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

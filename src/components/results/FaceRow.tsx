@@ -70,13 +70,13 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     margin: -spacing.sm,
     padding: spacing.sm - 1,
     borderRadius: radii.row,
     borderWidth: 1,
     borderColor: colors.transparent,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, marginLeft: spacing.xs },
   name: { textAlign: 'left' },
 });

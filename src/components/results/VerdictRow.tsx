@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../config/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '../../config/theme';
 import type { VerdictBlock } from '../../services/results/types';
 import { AppText } from '../AppText';
 import { VerdictMark } from '../VerdictMark';
@@ -20,7 +20,7 @@ export function VerdictRow({ label, confidence, isPositive }: VerdictBlock) {
       </View>
       <View style={styles.confidence}>
         <AppText variant="display">{confidence}</AppText>
-        <AppText variant="micro" tone="secondary">
+        <AppText variant="micro" tone="secondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           confidence
         </AppText>
       </View>
@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   },
   verdict: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flexShrink: 1 },
-  confidence: { alignItems: 'flex-end' },
+  confidence: { flexGrow: 1, alignItems: 'flex-end' },
 });
