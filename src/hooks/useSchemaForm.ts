@@ -1,8 +1,9 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useRef } from 'react';
-import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { GenericSchema } from 'valibot';
+import { getErrorMessage } from '../services/api/errorMessages';
 import { useIsOnline } from './useIsOnline';
 
 interface SchemaFormOptions<Values extends FieldValues> {
@@ -36,5 +37,11 @@ export function useSchemaForm<Values extends FieldValues>({
     }
   }
 
-  return { ...form, submitForm, isSubmitting: form.formState.isSubmitting };
+  /** Shows a request's error beside the field that caused it, and focuses that field. */
+  function setRequestError(name: FieldPath<Values>, error: unknown) {
+    const { title, advice } = getErrorMessage(error);
+    form.setError(name, { message: `${title}. ${advice}` }, { shouldFocus: true });
+  }
+
+  return { ...form, submitForm, setRequestError, isSubmitting: form.formState.isSubmitting };
 }

@@ -9,7 +9,6 @@ import { RESET_CODE_LENGTH } from '../config/limits';
 import { spacing, typography } from '../config/theme';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { hasErrorCode } from '../services/api/apiError';
-import { getErrorMessage } from '../services/api/errorMessages';
 import { useConfirmPasswordResetMutation, useLogInMutation } from '../store/api/accountApi';
 import type { StackScreenProps } from '../types/navigation';
 import { resetConfirmSchema } from '../utils/formSchemas';
@@ -21,14 +20,13 @@ export function ResetConfirmScreen({ navigation, route }: StackScreenProps<'Rese
   const { email } = route.params;
   const [confirmPasswordReset, { error }] = useConfirmPasswordResetMutation();
   const [logIn] = useLogInMutation();
-  const { control, setError, setFocus, submitForm, isSubmitting } = useSchemaForm({
+  const { control, setRequestError, setFocus, submitForm, isSubmitting } = useSchemaForm({
     schema: resetConfirmSchema,
     defaultValues: { code: '', password: '' },
     onSubmit: async ({ code, password }) => {
       const resetResult = await confirmPasswordReset({ email, code, password });
       if (isWrongCode(resetResult.error)) {
-        const { title, advice } = getErrorMessage(resetResult.error);
-        setError('code', { message: `${title}. ${advice}` }, { shouldFocus: true });
+        setRequestError('code', resetResult.error);
       }
       if (resetResult.error) {
         return;

@@ -2,7 +2,6 @@ import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { useIdempotencyKey } from '../../hooks/useIdempotencyKey';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { hasErrorCode } from '../../services/api/apiError';
-import { getErrorMessage } from '../../services/api/errorMessages';
 import { useCreatePersonMutation, useRenamePersonMutation } from '../../store/api/peopleApi';
 import type { Person } from '../../types/api';
 import { personSchema } from '../../utils/formSchemas';
@@ -48,8 +47,7 @@ export function PersonNameSheet({ person, isOpen, onClose, onSaved }: PersonName
         onSaved(data);
       });
     } else if (isNameTaken(error)) {
-      const { title, advice } = getErrorMessage(error);
-      form.setError('name', { message: `${title}. ${advice}` }, { shouldFocus: true });
+      form.setRequestError('name', error);
     }
   }
 
