@@ -37,6 +37,12 @@ test('a new person opens in Person Detail', async () => {
   expect(await screen.findByText(/^0 of 10 photos/)).toBeOnTheScreen();
 });
 
+test('an empty Home leads to adding a person', async () => {
+  await openScreen(['Enrol your first person']);
+
+  expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+});
+
 test('a new person is in the list after going back', async () => {
   await openPeople();
   await submitName('Ana Test');
@@ -82,6 +88,14 @@ test('a failed list loads on Retry', async () => {
   await pressButtons('People', 'Retry');
 
   expect(await findButton(/^Ana Test/)).toBeOnTheScreen();
+});
+
+test('a list that is opened offline says so', async () => {
+  const { device } = await renderApp();
+  device.setOnline(false);
+  await pressButtons('People');
+
+  expect(await screen.findByText('Not available offline')).toBeOnTheScreen();
 });
 
 test('the list loads by itself when the connection returns', async () => {

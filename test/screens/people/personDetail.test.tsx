@@ -103,6 +103,13 @@ describe('a person deleted on another phone', () => {
     expect(await screen.findByText('No longer available')).toBeOnTheScreen();
   });
 
+  test('offers to go back', async () => {
+    await openDeletedPerson();
+    await pressButtons('Go back');
+
+    expect(screen.getByRole('button', { name: 'Recognize' })).toBeOnTheScreen();
+  });
+
   test('leaves Home once opened', async () => {
     await openDeletedPerson();
 
