@@ -35,6 +35,14 @@ describe('extractTextureFeatures', () => {
     expect(extractTextureFeatures(createPlane(x => x))).toEqual([0, 0, 0, 1, 0, 0, 0, 0, 0, 0]);
   });
 
+  it('ignores differences the size of a rounding error', () => {
+    const noisyPlane = createPlane((x, y) => 20 + ((x * y) % 3) * 1e-5);
+
+    expect(extractTextureFeatures(noisyPlane)).toEqual(
+      extractTextureFeatures(createPlane(() => 20)),
+    );
+  });
+
   it('is unchanged by a rotation of 90°', () => {
     const getValue = (x: number, y: number) => (x * x + 3 * x * y) % 17;
     const rotatedPlane = createPlane((x, y) => getValue(y, PLANE_SIZE - 1 - x));

@@ -1,5 +1,7 @@
 const NEIGHBOR_COUNT = 8;
 const NON_UNIFORM_BIN = NEIGHBOR_COUNT + 1;
+/** Neighbours often have equal chroma, and the rounding of 32-bit floats must not set their bits. */
+const MIN_LEVEL_DIFFERENCE = 1e-3;
 
 /** A pattern with at most two transitions around its ring is binned by its number of set bits. */
 const PATTERN_BINS = Uint8Array.from({ length: 2 ** NEIGHBOR_COUNT }, (_, pattern) => {
@@ -18,9 +20,10 @@ export function extractTextureFeatures(plane: Float32Array): number[] {
   for (let row = 1; row < size - 1; row++) {
     for (let column = 1; column < size - 1; column++) {
       const index = row * size + column;
+      const threshold = plane[index] + MIN_LEVEL_DIFFERENCE;
       let pattern = 0;
       for (const offset of neighborOffsets) {
-        pattern = (pattern << 1) | Number(plane[index + offset] > plane[index]);
+        pattern = (pattern << 1) | Number(plane[index + offset] > threshold);
       }
       counts[PATTERN_BINS[pattern]]++;
     }
