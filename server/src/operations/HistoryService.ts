@@ -30,12 +30,13 @@ export class HistoryService {
     };
     const { items, nextCursor } = this.historyRepository.listOperations(ownerId, filter, query);
     const relatedRecords = this.loadRelatedRecords(ownerId, items);
+    const isOnlyPage = query.cursor === undefined && nextCursor === null;
+    const countOperations = () =>
+      isOnlyPage ? items.length : this.historyRepository.countOperations(ownerId, filter);
     return {
       items: items.map((operation, index) => toOperationResponse(operation, relatedRecords[index])),
       nextCursor,
-      totalCount: query.includeTotalCount
-        ? this.historyRepository.countOperations(ownerId, filter)
-        : undefined,
+      totalCount: query.includeTotalCount ? countOperations() : undefined,
     };
   }
 
