@@ -46,8 +46,12 @@ describe('filters', async () => {
       expect(await listIds(client, query)).toEqual(expectedIds);
     });
 
-    it('counts the matching operations', async () => {
-      const { body } = await client.get('/operations', { ...query, includeTotalCount: true });
+    it.for([1, 50])('counts the matching operations with a limit of %i', async limit => {
+      const { body } = await client.get('/operations', {
+        ...query,
+        limit,
+        includeTotalCount: true,
+      });
       expect(body.totalCount).toBe(expectedIds.length);
     });
   });
