@@ -21,7 +21,7 @@ export interface DetectionOptions {
   skipFallbackPasses?: boolean;
 }
 
-/** A candidate whose first fit is less probable than this is never confirmed by the second. */
+/** A candidate whose first fit is less probable than this is rejected without a second fit. */
 const MIN_COARSE_MESH_PROBABILITY = 0.01;
 const MIN_MESH_PROBABILITY = 0.999;
 /** A mesh that is fitted the wrong way up rarely reaches this probability. */

@@ -34,7 +34,8 @@ export class WorkerPool {
       queueStrategy: new TaskQueue(workerCount),
       forkOpts: {
         serialization: 'advanced',
-        // Under load, V8 would double the young generation. A smaller one promotes decoded images.
+        // Under load, V8 would grow the semi-space to 16 MB. At 4 MB, it promotes decoded images
+        // to the old generation.
         execArgv: [...process.execArgv, '--max-semi-space-size=8'],
         // glibc's per-thread arenas would keep tens of megabytes of freed image buffers.
         env: { ...process.env, MALLOC_ARENA_MAX: '1' },
